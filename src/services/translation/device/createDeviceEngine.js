@@ -1,0 +1,120 @@
+// Invariants: no text outlives a call, and the abort signal is checked before and after each batch.
+import { PIVOT_LANGUAGE } from '../../../data/languages.js';
+import { AppError, isAbortError, throwIfAborted } from '../../../utils/AppError.js';
+import { createResultCollector } from '../createResultCollector.js';
+import { createTranslateEngine } from '../createTranslateEngine.js';
+import { convertChineseScript, isChineseScriptPair } from '../text/chineseScript.js';
+import { joinSegments, segmentText } from '../text/segmentText.js';
+import { createModelCache } from './createModelCache.js';
+import { createSentenceQueue } from './createSentenceQueue.js';
+
+/** The one or two model directions that lead from `sourceLang` to `targetLang`. */
+function listDirections(sourceLang, targetLang) {
+  if (sourceLang === targetLang || isChineseScriptPair(sourceLang, targetLang)) return [];
+  return [
+    { languageCode: sourceLang, name: 'toEnglish', sourceLang, targetLang: PIVOT_LANGUAGE },
+    { languageCode: targetLang, name: 'fromEnglish', sourceLang: PIVOT_LANGUAGE, targetLang },
+  ].filter(({ languageCode }) => languageCode !== PIVOT_LANGUAGE);
+}
+
+/** The `TranslateEngine` that runs the models of installed packs. */
+export function createDeviceEngine({ getInstalledPack, modelLoaders, idleTimeoutMs }) {
+  const modelCache = createModelCache({
+    idleTimeoutMs,
+    async loadModel({ format, filePaths, options }) {
+      if (!modelLoaders[format]) throw new Error(`No model loader for format=${format}`);
+      return modelLoaders[format]({ filePaths, options });
+    },
+  });
+
+  function describeModel({ languageCode, name }) {
+    const pack = getInstalledPack(languageCode);
+    if (!pack) {
+      throw new AppError('packMissing', `No pack is installed for languageCode=${languageCode}`, {
+        languageCodes: [languageCode],
+      });
+    }
+    const { format, files, options } = pack.manifest.directions[name];
+    const directoryPath = pack.directoryPath.replace(/\/$/, '');
+    const filePaths = Object.fromEntries(
+      Object.entries(files).map(([role, { path }]) => [role, `${directoryPath}/${path}`]),
+    );
+    const key = `${languageCode}/${pack.version}/${name}`;
+    return { key, languageCode, format, filePaths, options };
+  }
+
+  // The pack is looked up for every batch, because it can be deleted or updated during a call.
+  async function runWithModel(direction, operation) {
+    const descriptor = describeModel(direction);
+    try {
+      await modelCache.runWithModel(descriptor, operation);
+    } catch (error) {
+      if (isAbortError(error)) throw error;
+      // The React Native binding of ONNX Runtime rejects with strings.
+      const message = `Model ${descriptor.key} failed: ${error?.message ?? error}`;
+      throw new AppError('deviceFailed', message, { languageCode: direction.languageCode });
+    }
+  }
+
+  async function translateBatch(texts, sourceLang, targetLang, { signal, onResults } = {}) {
+    throwIfAborted(signal);
+    const collector = createResultCollector(texts, onResults);
+    const stages = listDirections(sourceLang, targetLang).map((direction) => ({
+      direction,
+      queue: createSentenceQueue(direction),
+    }));
+
+    function enqueueSentence(sentence, stageIndex, onTranslated) {
+      if (sentence === null) onTranslated(null);
+      else if (stageIndex === stages.length) {
+        onTranslated(convertChineseScript(sentence, targetLang));
+      } else {
+        stages[stageIndex].queue.addSentence(sentence, (translation) =>
+          enqueueSentence(translation, stageIndex + 1, onTranslated),
+        );
+      }
+    }
+
+    for (const text of collector.uniqueTexts) {
+      const { sentences, separators } = segmentText(text);
+      const translations = new Array(sentences.length);
+      let pendingCount = sentences.length;
+      if (pendingCount === 0) collector.setResult(text, { translatedText: text });
+      sentences.forEach((sentence, index) => {
+        enqueueSentence(sentence, 0, (translation) => {
+          translations[index] = translation;
+          pendingCount -= 1;
+          if (pendingCount > 0) return;
+          collector.setResult(
+            text,
+            translations.includes(null)
+              ? { error: new AppError('deviceFailed', 'The model produced no valid output') }
+              : { translatedText: joinSegments(translations, separators, targetLang) },
+          );
+        });
+      });
+    }
+
+    for (;;) {
+      throwIfAborted(signal);
+      collector.flush();
+      // The later stage runs first, so that pivoted results also appear batch by batch.
+      const stage = stages.findLast(({ queue }) => queue.hasWork());
+      if (!stage) return collector.results;
+      await runWithModel(stage.direction, (model) => {
+        throwIfAborted(signal);
+        return stage.queue.runNextBatch(model);
+      });
+    }
+  }
+
+  return {
+    ...createTranslateEngine('device', translateBatch),
+    releaseModels: modelCache.releaseModels,
+    async preloadModels(sourceLang, targetLang) {
+      for (const direction of listDirections(sourceLang, targetLang)) {
+        await runWithModel(direction, () => {});
+      }
+    },
+  };
+}

@@ -1,0 +1,46 @@
+const NON_ASCII_DIGITS = /[\u0660-\u0669\u06f0-\u06f9\u0966-\u1819\uff10-\uff19]/g;
+const GROUP_SEPARATORS = /(?<=\d)[ .,'’٬](?=\d{3}(?!\d))/g;
+// Chinese, Japanese and Korean count in ten-thousands and number their months.
+const MYRIAD_UNIT = /\d ?[千万萬億亿兆천만억조]/;
+const NUMBERED_MONTHS = /(?<!\d)(?:1[0-2]|0?[1-9]) ?[月월]/g;
+const ENGLISH_MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
+
+function convertToAsciiDigits(text) {
+  return text.replace(NON_ASCII_DIGITS, (character) => {
+    if (!/\p{Nd}/u.test(character)) return character;
+    const codePoint = character.codePointAt(0);
+    // Zero is at offset 6 of a 16-character row in the Indic blocks, and at offset 0 elsewhere.
+    return (codePoint & 15) - (codePoint >= 0x966 && codePoint <= 0xdef ? 6 : 0);
+  });
+}
+
+function listNumbers(text) {
+  return text.replace(GROUP_SEPARATORS, '').match(/\d+/g) ?? [];
+}
+
+function listSignificantDigits(text) {
+  return text.match(/[1-9]/g) ?? [];
+}
+
+const countValue = (values, value) => values.filter((other) => other === value).length;
+
+/**
+ * True when each number of `sourceText` appears equally often in `translation`. Separators, order
+ * and the digits' script may differ, and a spelled-out number may become digits.
+ */
+export function hasSameNumbers(sourceText, translation) {
+  const asciiSource = convertToAsciiDigits(sourceText);
+  if (!/\d/.test(asciiSource)) return true;
+  const target = convertToAsciiDigits(translation).toLowerCase();
+  const source = asciiSource.replace(NUMBERED_MONTHS, (month) =>
+    target.includes(ENGLISH_MONTHS[parseInt(month, 10) - 1]) ? ' ' : month,
+  );
+
+  const isRescaled = MYRIAD_UNIT.test(source) || MYRIAD_UNIT.test(target);
+  const [expected, actual] = [source, target].map(isRescaled ? listSignificantDigits : listNumbers);
+  const isSurplusAllowed = isRescaled || /[月월]/.test(target);
+  return expected.every((value) => {
+    const surplus = countValue(actual, value) - countValue(expected, value);
+    return surplus === 0 || (surplus > 0 && isSurplusAllowed);
+  });
+}

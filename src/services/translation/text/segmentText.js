@@ -1,0 +1,119 @@
+// Translation models are trained on single sentences and drop or merge the rest. Everything that is
+// not a sentence (line breaks, bullets, emoji at the edges) bypasses the model as a separator.
+import { findClauseBoundary, findGraphemeBoundary, findWordBoundary } from './boundaries.js';
+import { hasLowercase, hasUppercase } from './letterCase.js';
+import { measureTextLength } from './measureTextLength.js';
+import { findProtectedSpans, hasUnmaskedWords, SYMBOL_FILLER } from './protectedSpans.js';
+
+const MAX_SENTENCE_LENGTH = 360;
+// Text without punctuation is usually several sentences, of which a model would drop some.
+const MAX_UNPUNCTUATED_LENGTH = 140;
+
+const BOUNDARY_CANDIDATES =
+  /[\n\t]| [·•|](?= )|[。！？।۔။។።։]+[」』）”’]*|[.!?…؟]+(?:["”’')\]]| ?»(?= |$))*|\x01+(?= )|:(?= )/g;
+const LEADING_MARKERS =
+  /^(?:[\s\x01•·‣◦]|[-–—]+(?!\x02)|(?:[*+>#]+|\[[ xX]\]|\x02{1,2}[.)]|[a-z]\))(?= ))+/;
+const TRAILING_MARKERS = ` \n\t·•|${SYMBOL_FILLER}`;
+const QUOTATION_MARKS = /["“”„«»「」]/g;
+const ABBREVIATIONS = new Set(
+  `mr mrs ms dr prof st jr sr vs etc inc ltd corp co gen gov sen rep rev lt col sgt capt mt ave approx
+  dept fig vol jan feb apr aug sep sept oct nov dec mm mme mlle av bd env ex cf nr bzw ca usw ggf evtl
+  inkl zzgl vgl str hr fr mio mrd tel tél sra srta dra ud uds pág núm sig dott ecc dl dna ул им см
+  руб тыс стр вул`.split(/\s+/),
+);
+
+function isSentenceBoundary(maskedText, { 0: mark, index }) {
+  if (!/^[.!?…؟\x01:]/.test(mark)) return true;
+  const end = index + mark.length;
+  const nextCharacter = /^ +(\S)/.exec(maskedText.slice(end, end + 20))?.[1];
+  if (!nextCharacter) return false;
+  const previousWords = maskedText
+    .slice(Math.max(0, index - 30), index)
+    .trim()
+    .split(/[\s(]/);
+  const previousWord = previousWords.at(-1);
+
+  // In chat, an emoji stands for the full stop.
+  if (mark[0] === SYMBOL_FILLER)
+    return hasUppercase(nextCharacter) && previousWords.join('').length > 2;
+  // An uppercase heading, as in "WARNING: Hot surface", needs its own case handling.
+  if (mark === ':') return /^\p{Lu}{4,}$/u.test(previousWord);
+  if (mark !== '.') return /^[!?؟]+$/.test(mark) || !hasLowercase(nextCharacter);
+  // Initials, "e.g." and ordinals such as "3. Mai".
+  if (previousWord.length < 2 || /\.|^\x02{2}$/.test(previousWord)) return false;
+  if (ABBREVIATIONS.has(previousWord.toLowerCase())) return false;
+  return previousWord.length > 3 || !(hasLowercase(nextCharacter) || nextCharacter === '\x02');
+}
+
+/** Narrows a range to exclude markers, and a quotation mark whose partner is in another sentence. */
+function trimRange(maskedText, range) {
+  let { start, end } = range;
+  start += LEADING_MARKERS.exec(maskedText.slice(start, end))?.[0].length ?? 0;
+  while (end > start && TRAILING_MARKERS.includes(maskedText[end - 1])) end -= 1;
+
+  const quotationMarks = maskedText.slice(start, end).match(QUOTATION_MARKS);
+  if (quotationMarks?.length === 1) {
+    if (maskedText[start] === quotationMarks[0])
+      return trimRange(maskedText, { start: start + 1, end });
+    if (maskedText[end - 1] === quotationMarks[0])
+      return trimRange(maskedText, { start, end: end - 1 });
+  }
+  return { start, end };
+}
+
+function splitLongRange(maskedText, range, maxLength) {
+  const { start, end } = trimRange(maskedText, range);
+  const sentence = maskedText.slice(start, end);
+  if (!hasUnmaskedWords(sentence)) return [];
+  const isShort =
+    sentence.length * 3 <= maxLength ||
+    measureTextLength(sentence.replace(/[\x01\x02]{12,}/g, '\x02')) <= maxLength;
+  if (isShort) return [{ start, end }];
+
+  const clauseIndex = findClauseBoundary(sentence);
+  const splitIndex = clauseIndex ?? findWordBoundary(sentence) ?? findGraphemeBoundary(sentence);
+  if (splitIndex === null) return [{ start, end }];
+  const partLength = clauseIndex === null ? MAX_UNPUNCTUATED_LENGTH : maxLength;
+  return [
+    ...splitLongRange(maskedText, { start, end: start + splitIndex }, partLength),
+    ...splitLongRange(maskedText, { start: start + splitIndex, end }, partLength),
+  ];
+}
+
+/** Splits normalized `text` into `sentences` and the `separators` before, between and after them. */
+export function segmentText(text) {
+  const { maskedText } = findProtectedSpans(text);
+  const endIndexes = Array.from(maskedText.matchAll(BOUNDARY_CANDIDATES))
+    .filter((match) => isSentenceBoundary(maskedText, match))
+    .map((match) => match.index + match[0].length);
+  const ranges = [...endIndexes, text.length].flatMap((end, index) =>
+    splitLongRange(maskedText, { start: endIndexes[index - 1] ?? 0, end }, MAX_SENTENCE_LENGTH),
+  );
+  return {
+    sentences: ranges.map(({ start, end }) => text.slice(start, end)),
+    separators: [...ranges, { start: text.length }].map(({ start }, index) =>
+      text.slice(ranges[index - 1]?.end ?? 0, start),
+    ),
+  };
+}
+
+const UNSPACED_CHARACTER = /[\u3000-\u30ff\u3400-\u9fff\uff00-\uffef]/;
+
+/** The space between two translated parts: none between Chinese or Japanese characters. */
+export function getWordSeparator(previousText, nextText) {
+  return UNSPACED_CHARACTER.test(previousText.at(-1)) && UNSPACED_CHARACTER.test(nextText[0])
+    ? ''
+    : ' ';
+}
+
+/** The inverse of segmentText, for translated `sentences`. */
+export function joinSegments(sentences, separators) {
+  return separators
+    .map((separator, index) => {
+      const isWordGap =
+        index > 0 && index < sentences.length && (separator === '' || separator === ' ');
+      const gap = isWordGap ? getWordSeparator(sentences[index - 1], sentences[index]) : separator;
+      return gap + (sentences[index] ?? '');
+    })
+    .join('');
+}

@@ -1,0 +1,6 @@
+import { createSimulatedTranslationAdapters } from '../../../dev/fakes/translation/createSimulatedTranslationAdapters.js';
+import { readDetectionModel } from '../../../scripts/eval/readDetectionModel.cjs';
+
+export function createTestTranslationAdapters(context) {
+  return { ...createSimulatedTranslationAdapters(context), readDetectionModel };
+}
