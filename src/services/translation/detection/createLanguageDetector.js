@@ -1,55 +1,73 @@
-import { resolveLanguageCode } from '../../../data/languages.js';
+// On-device language detection. `preferredCodes` (recent languages, installed packs) act as priors.
 import { AppError } from '../../../utils/AppError.js';
-import { classifyChineseScript } from '../text/chineseScript.js';
-import { removeProtectedSpans } from '../text/protectedSpans.js';
+import { applyScreenContext } from './applyScreenContext.js';
 import { createFastTextClassifier } from './createFastTextClassifier.js';
+import { createLanguageScorer } from './scoreLanguages.js';
 
+/** Below this confidence the user is asked to pick the source language. */
 export const MIN_CONFIDENCE = 0.5;
 
-export function createLanguageDetector({ readModel }) {
-  let classifierPromise = null;
+// Overriding the user's explicit source language needs far more certainty.
+const TARGET_MATCH_CONFIDENCE = 0.9;
+const MAX_SOURCE_SCORE = 0.02;
+const CANDIDATE_COUNT = 3;
 
-  function loadClassifier() {
-    classifierPromise ??= readModel()
-      .then(createFastTextClassifier)
+function createDetection(scores) {
+  const ranking = [...scores]
+    .filter(([, score]) => score > 0.01)
+    .sort((first, second) => second[1] - first[1]);
+  const [languageCode, confidence] = ranking[0] ?? [null, 0];
+  return {
+    languageCode,
+    confidence,
+    candidates: ranking.slice(0, CANDIDATE_COUNT).map(([code]) => code),
+  };
+}
+
+/** `readModel()` resolves the bytes of fastText's lid.176.ftz. It is called on first use. */
+export function createLanguageDetector({ readModel }) {
+  let scorerPromise = null;
+
+  function loadScorer() {
+    scorerPromise ??= readModel()
+      .then((modelBytes) => createLanguageScorer(createFastTextClassifier(modelBytes)))
       .catch((error) => {
-        classifierPromise = null;
+        scorerPromise = null;
         throw new AppError('deviceFailed', `The detection model failed to load: ${error.message}`);
       });
-    return classifierPromise;
+    return scorerPromise;
   }
 
+  /** Resolves `{ languageCode, confidence, candidates }`; the code is null for text without words. */
   async function detectLanguage(text, { preferredCodes = [] } = {}) {
-    const { predictLabels } = await loadClassifier();
-    const scores = predictLabels(removeProtectedSpans(text).toLowerCase())
-      .map(({ label, probability }) => {
-        const code = label === 'zh' ? classifyChineseScript(text) : resolveLanguageCode(label);
-        return { code, score: probability * (preferredCodes.includes(code) ? 8 : 1) };
-      })
-      .filter(({ code }) => code)
-      .sort((first, second) => second.score - first.score);
-    const totalScore = scores.reduce((sum, { score }) => sum + score, 0);
-    return {
-      languageCode: scores[0]?.code ?? null,
-      confidence: scores[0] ? scores[0].score / totalScore : 0,
-      candidates: scores.slice(0, 3).map(({ code }) => code),
-    };
+    const scoreLanguages = await loadScorer();
+    return createDetection(scoreLanguages(text, preferredCodes).scores);
   }
 
-  const detectBlockLanguages = (texts, options) =>
-    Promise.all(texts.map((text) => detectLanguage(text, options)));
-
-  async function matchTargetLanguage(texts, { targetLang }) {
-    const detections = await detectBlockLanguages(texts);
-    return detections.map(
-      ({ languageCode, confidence }) => languageCode === targetLang && confidence > 0.9,
+  /** Detects each of `texts`, the blocks of one screen or photo, with the others as context. */
+  async function detectBlockLanguages(texts, { preferredCodes = [] } = {}) {
+    const scoreLanguages = await loadScorer();
+    const uniqueTexts = [...new Set(texts)];
+    const scores = applyScreenContext(
+      uniqueTexts.map((text) => scoreLanguages(text, preferredCodes)),
     );
+    const detections = new Map(
+      uniqueTexts.map((text, index) => [text, createDetection(scores[index])]),
+    );
+    return texts.map((text) => detections.get(text));
   }
 
-  return {
-    detectLanguage,
-    detectBlockLanguages,
-    matchTargetLanguage,
-    preloadModel: loadClassifier,
-  };
+  /** Resolves, for each of `texts`, whether it is clearly in `targetLang` and not in `sourceLang`. */
+  async function matchTargetLanguage(texts, { sourceLang, targetLang }) {
+    const scoreLanguages = await loadScorer();
+    return texts.map((text) => {
+      const { scores } = scoreLanguages(text, [sourceLang, targetLang]);
+      return (
+        scores.get(targetLang) >= TARGET_MATCH_CONFIDENCE &&
+        !(scores.get(sourceLang) > MAX_SOURCE_SCORE)
+      );
+    });
+  }
+
+  return { detectLanguage, detectBlockLanguages, matchTargetLanguage, preloadModel: loadScorer };
 }

@@ -1,0 +1,106 @@
+// Scores the languages of one text: by script, then as a common phrase, then with the model.
+import { LANGUAGES, resolveLanguageCode } from '../../../data/languages.js';
+import { findCommonPhraseLanguages } from '../commonPhrases.js';
+import { CHINESE_SCRIPT_CODES, classifyChineseScript } from '../text/chineseScript.js';
+import { convertToLowercase } from '../text/letterCase.js';
+import { measureTextLength } from '../text/measureTextLength.js';
+import { normalizeText } from '../text/normalizeText.js';
+import { removeProtectedSpans } from '../text/protectedSpans.js';
+import { findScriptRuns, getScript, hasNonLatinLetters } from '../text/scripts.js';
+
+// More text than this no longer changes the answer.
+const MAX_SAMPLE_LENGTH = 300;
+// Latin names are common in the text of other scripts, and the reverse is rare.
+const NON_LATIN_WEIGHT = 2;
+const COMMON_PHRASE_WEIGHT = 4;
+const PREFERRED_WEIGHT = 4;
+// The model's own prior reflects Wikipedia and Tatoeba, where Esperanto outweighs Indonesian.
+const WIDELY_USED_WEIGHT = 5;
+// In order of precedence for a phrase that several languages share.
+const WIDELY_USED_CODES =
+  'en zh-Hans zh-Hant es fr de pt it ru ja ar hi id tr vi ko pl nl uk ro fa ur sv cs'.split(' ');
+
+// Labels of regional varieties, and of the macrolanguages that the app lists under one member.
+const LABEL_ALIASES = { arz: 'ar', sh: 'hr', wuu: 'zh' };
+const PUNCTUATION = /["“”„«»()[\]*_|•·]+/g;
+
+function findDominantScript(text) {
+  if (!hasNonLatinLetters(text)) return { script: 'Latn', sample: text };
+  const runs = findScriptRuns(text);
+  const hasScript = (script) => runs.some((run) => run.script === script);
+  const hanScript = ['Jpan', 'Kore'].find(hasScript) ?? 'Hani';
+  const lengths = new Map([['Latn', 0]]);
+  for (const { script: runScript, start, end } of runs) {
+    const script = runScript === 'Hani' ? hanScript : runScript;
+    const length =
+      measureTextLength(text.slice(start, end)) * (script === 'Latn' ? 1 : NON_LATIN_WEIGHT);
+    lengths.set(script, (lengths.get(script) ?? 0) + length);
+  }
+  const [script] = [...lengths].reduce((best, entry) => (entry[1] > best[1] ? entry : best));
+  const otherLetters = script === 'Latn' ? /[^\0-\u036f\u1e00-\u1eff’]+/g : /[a-z]+/gi;
+  return { script, sample: text.replace(otherLetters, ' ') };
+}
+
+export function normalizeScores(scores) {
+  let totalScore = 0;
+  scores.forEach((score) => (totalScore += score));
+  scores.forEach((score, code) => scores.set(code, score / totalScore));
+  return scores;
+}
+
+export function addScore(scores, code, score) {
+  scores.set(code, (scores.get(code) ?? 0) + score);
+}
+
+/**
+ * Returns a function from a text to `{ scores, script, length, isCommonPhrase }`, where `scores`
+ * maps language codes to probabilities.
+ */
+export function createLanguageScorer(classifier) {
+  const codesByScript = new Map();
+  for (const { code } of LANGUAGES) {
+    codesByScript.set(getScript(code), [...(codesByScript.get(getScript(code)) ?? []), code]);
+  }
+  const languagesByLabel = new Map();
+  for (const { name } of classifier.labels) {
+    const code = resolveLanguageCode(LABEL_ALIASES[name] ?? name);
+    const weight = WIDELY_USED_CODES.includes(code) ? WIDELY_USED_WEIGHT : 1;
+    if (code) languagesByLabel.set(name, { code, weight, script: getScript(code) });
+  }
+
+  function scoreWithModel(sample, script, preferredCodes) {
+    const preferredChinese = preferredCodes.find((code) => CHINESE_SCRIPT_CODES.includes(code));
+    const chineseCode = script === 'Hani' && classifyChineseScript(sample, preferredChinese);
+    const modelInput = convertToLowercase(sample).replace(PUNCTUATION, ' ').replace(/’/g, "'");
+    const scores = new Map();
+    for (const { label, probability } of classifier.predictLabels(modelInput)) {
+      const language = languagesByLabel.get(label);
+      // Japanese labels and names are often written in Han characters alone.
+      if (language?.script !== script && !(chineseCode && label === 'ja')) continue;
+      const code = language.code === 'zh-Hans' ? chineseCode : language.code;
+      const weight = language.weight * (preferredCodes.includes(code) ? PREFERRED_WEIGHT : 1);
+      addScore(scores, code, probability * weight);
+    }
+    return normalizeScores(scores);
+  }
+
+  return function scoreLanguages(text, preferredCodes) {
+    const prose = removeProtectedSpans(normalizeText(text)).trim().slice(0, MAX_SAMPLE_LENGTH);
+    const { script, sample } = findDominantScript(prose);
+    const length = measureTextLength(sample);
+    const scriptCodes = codesByScript.get(script);
+    if (scriptCodes.length === 1) return { scores: new Map([[scriptCodes[0], 1]]), script, length };
+    if (!/\p{L}/u.test(sample)) return { scores: new Map(), script, length: 0 };
+
+    const scores = scoreWithModel(sample, script, preferredCodes);
+    const phraseCodes = findCommonPhraseLanguages(prose);
+    if (phraseCodes.length === 0) return { scores, script, length };
+    // The phrase means the same in each of them, so the first gets a decisive share.
+    [...new Set([...preferredCodes, ...WIDELY_USED_CODES])]
+      .filter((code) => phraseCodes.includes(code))
+      .forEach((code, rank) =>
+        addScore(scores, code, COMMON_PHRASE_WEIGHT / (rank === 0 ? 1 : 10)),
+      );
+    return { scores: normalizeScores(scores), script, length, isCommonPhrase: true };
+  };
+}
