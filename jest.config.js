@@ -11,7 +11,7 @@ const TRANSFORMED_PACKAGES = [
 
 const sharedConfig = {
   transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
-  modulePathIgnorePatterns: ['<rootDir>/dist/', '<rootDir>/.cache/'],
+  modulePathIgnorePatterns: ['<rootDir>/(dev/)?dist/', '<rootDir>/.cache/'],
   restoreMocks: true,
 };
 const ignoredPaths = ['/node_modules/', '<rootDir>/test/models/'];
@@ -22,7 +22,7 @@ module.exports = {
     {
       ...sharedConfig,
       displayName: 'node',
-      testEnvironment: '<rootDir>/test/support/NodeEnvironment.js',
+      testEnvironment: '<rootDir>/test/support/NodeEnvironment.cjs',
       transform: {
         '\\.m?js$': ['babel-jest', { caller: { name: 'metro', platform: 'android' } }],
       },

@@ -1,0 +1,30 @@
+import packLanguageCodes from '../data/packLanguages.json' with { type: 'json' };
+import { formatLanguageList, getLanguageName } from './languageNames.js';
+
+/** Returns the packs that would resolve `error`: none if a missing language has no pack. */
+export function getDownloadableLanguageCodes(error) {
+  const languageCodes = error.details?.languageCodes ?? [];
+  return languageCodes.every((code) => packLanguageCodes.includes(code)) ? languageCodes : [];
+}
+
+function describeMissingPacks(languageCodes, t) {
+  const onlineOnlyCodes = languageCodes.filter((code) => !packLanguageCodes.includes(code));
+  const [key, codes] =
+    onlineOnlyCodes.length > 0
+      ? ['needsInternet', onlineOnlyCodes]
+      : ['packMissing', languageCodes];
+  return t(`common:errors.${key}`, { count: codes.length, language: formatLanguageList(codes, t) });
+}
+
+/** Returns the one-line message that users see for a translator error. */
+export function describeTranslationError({ code, details }, t) {
+  switch (code) {
+    case 'packMissing':
+      return describeMissingPacks(details.languageCodes, t);
+    case 'sameLanguage':
+    case 'languageUnsupported':
+      return t(`common:errors.${code}`, { language: getLanguageName(details.languageCode, t) });
+    default:
+      return t([`common:errors.${code}`, 'common:errors.unexpected'], { limit: details?.limit });
+  }
+}

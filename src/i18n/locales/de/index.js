@@ -1,0 +1,14 @@
+export { default as bubble } from './bubble.json' with { type: 'json' };
+export { default as camera } from './camera.json' with { type: 'json' };
+export { default as common } from './common.json' with { type: 'json' };
+export { default as conversation } from './conversation.json' with { type: 'json' };
+export { default as dictionary } from './dictionary.json' with { type: 'json' };
+export { default as history } from './history.json' with { type: 'json' };
+export { default as keyboard } from './keyboard.json' with { type: 'json' };
+export { default as languages } from './languages.json' with { type: 'json' };
+export { default as onboarding } from './onboarding.json' with { type: 'json' };
+export { default as packs } from './packs.json' with { type: 'json' };
+export { default as phrasebook } from './phrasebook.json' with { type: 'json' };
+export { default as settings } from './settings.json' with { type: 'json' };
+export { default as speech } from './speech.json' with { type: 'json' };
+export { default as translate } from './translate.json' with { type: 'json' };

@@ -1,0 +1,3 @@
+export function createConversationAdapters() {
+  return {};
+}

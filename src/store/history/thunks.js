@@ -1,0 +1,2 @@
+export const saveTranslation = (translation) => async () => translation;
+export const setTranslationStarred = () => async () => {};

@@ -1,0 +1,3 @@
+const INCLUDED_LANGUAGE_CODES = ['en'];
+
+export const selectReadyLanguageCodes = () => INCLUDED_LANGUAGE_CODES;
