@@ -1,0 +1,3 @@
+export function PackActionButton() {
+  return null;
+}

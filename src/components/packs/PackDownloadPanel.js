@@ -1,0 +1,3 @@
+export function PackDownloadPanel() {
+  return null;
+}

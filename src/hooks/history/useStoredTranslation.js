@@ -1,0 +1,3 @@
+export function useStoredTranslation() {
+  return null;
+}

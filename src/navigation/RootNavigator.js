@@ -1,0 +1,64 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { StatusBar } from 'expo-status-bar';
+import { useMemo } from 'react';
+import { useReducedMotion } from '../design/useReducedMotion.js';
+import { useTheme } from '../design/useTheme.js';
+import { useSettingsSaveWarning } from '../hooks/useSettingsSaveWarning.js';
+import { STACK_ROUTES, TAB_ROUTES } from './routes.js';
+import { TabBar } from './TabBar.js';
+import { useDeepLinks } from './useDeepLinks.js';
+
+const Stack = createNativeStackNavigator();
+const Tabs = createBottomTabNavigator();
+
+function TabNavigator() {
+  return (
+    <Tabs.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+    >
+      {TAB_ROUTES.map((route) => (
+        <Tabs.Screen key={route.name} {...route} />
+      ))}
+    </Tabs.Navigator>
+  );
+}
+
+export function RootNavigator() {
+  const { colors, isDark } = useTheme();
+  const isMotionReduced = useReducedMotion();
+  const navigationRef = useNavigationContainerRef();
+  const navigationTheme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: isDark,
+      colors: { ...DefaultTheme.colors, background: colors.background },
+    }),
+    [colors, isDark],
+  );
+  useDeepLinks(navigationRef);
+  useSettingsSaveWarning();
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={navigationTheme}
+      documentTitle={{ enabled: false }}
+    >
+      <StatusBar style={isDark ? 'light' : 'dark'} />
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
+      >
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        {STACK_ROUTES.map((route) => (
+          <Stack.Screen key={route.name} {...route} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
