@@ -37,7 +37,7 @@ const importZones = [
 ];
 
 module.exports = [
-  { ignores: ['dist/', '.cache/', 'android/', 'ios/', '**/.expo/'] },
+  { ignores: ['**/dist/', '.cache/', 'android/', 'ios/', '**/.expo/'] },
   ...expoConfig,
   prettierConfig,
   {
@@ -88,6 +88,8 @@ module.exports = [
   {
     files: ['*.js', 'dev/server/**', 'dev/*.cjs', 'plugins/**', 'scripts/**', 'test/**'],
     languageOptions: { globals: globals.node },
+    // These rules concern the inlining of variables by Metro, which does not bundle these files.
+    rules: { 'expo/no-dynamic-env-var': 'off', 'expo/no-env-var-destructuring': 'off' },
   },
   { files: ['test/**'], languageOptions: { globals: globals.jest } },
 ];
