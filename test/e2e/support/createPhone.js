@@ -14,7 +14,7 @@ function seedStorage({ settings, controls, settingsKey, controlsKey }) {
 }
 
 /** Drives the app and the simulator through their visible controls. */
-export function createPhone(page) {
+export function createPhone(page, theme) {
   const simulator = page.getByRole('complementary', { name: 'Simulator' });
   const getButton = (name, scope = page) => scope.getByRole('button', { name, exact: true });
 
@@ -35,7 +35,7 @@ export function createPhone(page) {
       await page.addInitScript(seedStorage, {
         settings: isFirstLaunch
           ? null
-          : { enginePref: 'preferDevice', isOnboardingComplete: true, ...settings },
+          : { enginePref: 'preferDevice', isOnboardingComplete: true, theme, ...settings },
         controls,
         settingsKey: SETTINGS_STORAGE_KEY,
         controlsKey: CONTROLS_STORAGE_KEY,

@@ -4,10 +4,11 @@ import { createPhone } from './createPhone.js';
 const LOOPBACK_HOSTNAMES = ['127.0.0.1', 'localhost'];
 
 export const test = baseTest.extend({
+  theme: ['system', { option: true }],
   /** The simulated phone. A console error or a non-loopback request fails the test. */
   phone: [
-    async ({ page, context }, runTest) => {
-      const phone = createPhone(page);
+    async ({ page, context, theme }, runTest) => {
+      const phone = createPhone(page, theme);
       const failures = [];
       page.on('console', (message) => {
         if (message.type() === 'error')
