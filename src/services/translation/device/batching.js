@@ -1,22 +1,30 @@
-/** Rows times the longest row. It bounds memory and the time until an abort takes effect. */
-export const MAX_BATCH_TOKENS = 512;
-export const MAX_BATCH_ROWS = 32;
+// Every decoder step reads all weights and finished rows leave the loop, so a few large batches
+// are fastest. One small batch goes first, so that the first results appear early.
 
-// Upper token counts of the length buckets.
-const BUCKET_LIMITS = [6, 20, Infinity];
+/** Rows times the longest row. It bounds memory and the time until an abort takes effect. */
+export const MAX_BATCH_TOKENS = 1024;
+export const MAX_BATCH_ROWS = 64;
+
+const FIRST_BATCH_SHARE = 0.06;
+const MAX_FIRST_BATCH_TEXTS = 12;
+
+/** Splits `texts` into the shortest few, which are translated first, and the rest. */
+export function splitFirstBatch(texts) {
+  const sortedTexts = [...texts].sort((first, second) => first.length - second.length);
+  let remainingLength = texts.reduce((sum, text) => sum + text.length, 0) * FIRST_BATCH_SHARE;
+  const firstTexts = sortedTexts.slice(0, MAX_FIRST_BATCH_TEXTS).filter((text, index) => {
+    remainingLength -= text.length;
+    return index === 0 || remainingLength >= 0;
+  });
+  return [firstTexts, sortedTexts.slice(firstTexts.length)];
+}
 
 /** Counts the leading rows that form the next batch. `tokenCounts` is in ascending order. */
 export function countBatchRows(tokenCounts) {
-  const bucketLimit = BUCKET_LIMITS.find((limit) => tokenCounts[0] <= limit);
-  let rowCount = 1;
-  while (
-    rowCount < Math.min(tokenCounts.length, MAX_BATCH_ROWS) &&
-    tokenCounts[rowCount] <= bucketLimit &&
-    tokenCounts[rowCount] * (rowCount + 1) <= MAX_BATCH_TOKENS
-  ) {
-    rowCount += 1;
-  }
-  return rowCount;
+  const excessIndex = tokenCounts.findIndex(
+    (tokenCount, index) => index === MAX_BATCH_ROWS || tokenCount * (index + 1) > MAX_BATCH_TOKENS,
+  );
+  return excessIndex === -1 ? tokenCounts.length : Math.max(1, excessIndex);
 }
 
 /** The decoding steps allowed for a source of `tokenCount` tokens. Longer output is a loop. */

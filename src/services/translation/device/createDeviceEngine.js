@@ -5,6 +5,7 @@ import { createResultCollector } from '../createResultCollector.js';
 import { createTranslateEngine } from '../createTranslateEngine.js';
 import { convertChineseScript, isChineseScriptPair } from '../text/chineseScript.js';
 import { joinSegments, segmentText } from '../text/segmentText.js';
+import { splitFirstBatch } from './batching.js';
 import { createModelCache } from './createModelCache.js';
 import { createSentenceQueue } from './createSentenceQueue.js';
 
@@ -75,7 +76,7 @@ export function createDeviceEngine({ getInstalledPack, modelLoaders, idleTimeout
       }
     }
 
-    for (const text of collector.uniqueTexts) {
+    function enqueueText(text) {
       const { sentences, separators } = segmentText(text);
       const translations = new Array(sentences.length);
       let pendingCount = sentences.length;
@@ -95,17 +96,26 @@ export function createDeviceEngine({ getInstalledPack, modelLoaders, idleTimeout
       });
     }
 
-    for (;;) {
+    /** Takes one batch through every stage, so that pivoted results also appear batch by batch. */
+    async function runStages() {
+      for (const { direction, queue } of stages) {
+        if (!queue.hasWork()) continue;
+        await runWithModel(direction, (model) => {
+          throwIfAborted(signal);
+          return queue.runNextBatch(model);
+        });
+      }
       throwIfAborted(signal);
       collector.flush();
-      // The later stage runs first, so that pivoted results also appear batch by batch.
-      const stage = stages.findLast(({ queue }) => queue.hasWork());
-      if (!stage) return collector.results;
-      await runWithModel(stage.direction, (model) => {
-        throwIfAborted(signal);
-        return stage.queue.runNextBatch(model);
-      });
     }
+
+    const { uniqueTexts } = collector;
+    for (const textGroup of onResults ? splitFirstBatch(uniqueTexts) : [uniqueTexts]) {
+      textGroup.forEach(enqueueText);
+      await runStages();
+    }
+    while (stages.some(({ queue }) => queue.hasWork())) await runStages();
+    return collector.results;
   }
 
   return {
