@@ -1,1 +1,5 @@
-export const packsFeature = {};
+export const packsFeature = {
+  createServices: () => ({
+    packManager: { getInstalledPack: () => null, waitUntilReconciled: async () => {} },
+  }),
+};
