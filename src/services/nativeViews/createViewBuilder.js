@@ -1,0 +1,100 @@
+// React surfaces do not mount while another app is in front, so the bubble's and the keyboard's
+// controls are JSON trees that ViewTreeHost.kt draws.
+//
+// Types: row, column, scroll, text, icon. Every node accepts width, height, minWidth, minHeight,
+// weight, paddingHorizontal, paddingVertical, gap, radius (all in dp), isCentered, backgroundColor,
+// borderColor, label, isSelected, isDisabled, isLive, key and action. A press returns the node's
+// action as a JSON string.
+import { isRightToLeft } from '../../data/languages.js';
+import { COLOR_SCHEMES, MIN_TOUCH_SIZE, RADIUS, SPACING, TYPOGRAPHY } from '../../design/tokens.js';
+
+const BUTTON_COLORS = {
+  primary: { backgroundColor: 'primary', color: 'onPrimary' },
+  secondary: { backgroundColor: 'surfaceVariant', color: 'textPrimary' },
+  accent: { backgroundColor: 'primaryContainer', color: 'primary' },
+  surface: { backgroundColor: 'surface', color: 'textPrimary' },
+  text: { color: 'primary' },
+  plain: { color: 'textPrimary' },
+};
+
+/** Returns node factories that resolve colour token names in the scheme `themeName`. */
+export function createViewBuilder(themeName) {
+  const colors = COLOR_SCHEMES[themeName];
+
+  const createNode = (type, { backgroundColor, borderColor, action, ...props }) => ({
+    type,
+    ...props,
+    backgroundColor: colors[backgroundColor],
+    borderColor: colors[borderColor],
+    action: action ? JSON.stringify(action) : undefined,
+  });
+  const createContainer = (type) => (props, children) =>
+    createNode(type, { ...props, children: children.filter(Boolean) });
+  const createRow = createContainer('row');
+  const createColumn = createContainer('column');
+
+  function createScroll({ gap, paddingHorizontal, paddingVertical, ...props }, children) {
+    const content = createColumn({ gap, paddingHorizontal, paddingVertical }, children);
+    return createNode('scroll', { ...props, children: [content] });
+  }
+
+  function createText(text, { variant = 'body', color = 'textPrimary', ...props } = {}) {
+    const { fontFamily, fontSize } = TYPOGRAPHY[variant];
+    return createNode('text', {
+      text,
+      fontFamily,
+      fontSize,
+      color: colors[color],
+      isRightToLeft: isRightToLeft(props.languageCode),
+      ...props,
+    });
+  }
+
+  const createIcon = (icon, { size = 24, color = 'textPrimary', ...props } = {}) =>
+    createNode('icon', { icon, size, color: colors[color], ...props });
+
+  function createPressable(variant, props, children) {
+    const { backgroundColor } = BUTTON_COLORS[variant];
+    const defaults = {
+      minWidth: MIN_TOUCH_SIZE,
+      minHeight: MIN_TOUCH_SIZE,
+      radius: RADIUS.control,
+      isCentered: true,
+      backgroundColor,
+      borderColor: backgroundColor && themeName === 'highContrast' ? 'outline' : undefined,
+    };
+    return createRow({ ...defaults, ...props }, children);
+  }
+
+  function createButton({
+    label,
+    accessibilityLabel,
+    icon,
+    variant = 'primary',
+    textVariant = 'bodyBold',
+    ...props
+  }) {
+    const { color } = BUTTON_COLORS[variant];
+    const spacing = { gap: SPACING.sm, paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs };
+    return createPressable(variant, { ...spacing, label: accessibilityLabel, ...props }, [
+      icon && createIcon(icon, { size: 20, color }),
+      createText(label, { variant: textVariant, color, isCentered: true }),
+    ]);
+  }
+
+  const createIconButton = ({ icon, variant = 'plain', color, ...props }) =>
+    createPressable(variant, props, [
+      createIcon(icon, { color: color ?? BUTTON_COLORS[variant].color }),
+    ]);
+
+  return {
+    colors,
+    createRow,
+    createColumn,
+    createScroll,
+    createText,
+    createIcon,
+    createButton,
+    createIconButton,
+  };
+}
