@@ -18,6 +18,15 @@ function listDirections(sourceLang, targetLang) {
   ].filter(({ languageCode }) => languageCode !== PIVOT_LANGUAGE);
 }
 
+/** A sentence that the model failed on stays in the source language, unless all of them did. */
+function createResult({ sentences, separators }, translations) {
+  if (translations.every((translation) => translation === null)) {
+    return { error: new AppError('deviceFailed', 'The model produced no valid output') };
+  }
+  const texts = translations.map((translation, index) => translation ?? sentences[index]);
+  return { translatedText: joinSegments(texts, separators) };
+}
+
 /** The `TranslateEngine` that runs the models of installed packs. */
 export function createDeviceEngine({ getInstalledPack, modelLoaders, idleTimeoutMs }) {
   const modelCache = createModelCache({
@@ -66,9 +75,8 @@ export function createDeviceEngine({ getInstalledPack, modelLoaders, idleTimeout
     }));
 
     function enqueueSentence(sentence, stageIndex, onTranslated) {
-      if (sentence === null) onTranslated(null);
-      else if (stageIndex === stages.length) {
-        onTranslated(convertChineseScript(sentence, targetLang));
+      if (sentence === null || stageIndex === stages.length) {
+        onTranslated(stages.length > 0 ? sentence : convertChineseScript(sentence, targetLang));
       } else {
         stages[stageIndex].queue.addSentence(sentence, (translation) =>
           enqueueSentence(translation, stageIndex + 1, onTranslated),
@@ -77,7 +85,8 @@ export function createDeviceEngine({ getInstalledPack, modelLoaders, idleTimeout
     }
 
     function enqueueText(text) {
-      const { sentences, separators } = segmentText(text);
+      const segments = segmentText(text);
+      const { sentences } = segments;
       const translations = new Array(sentences.length);
       let pendingCount = sentences.length;
       if (pendingCount === 0) collector.setResult(text, { translatedText: text });
@@ -85,13 +94,7 @@ export function createDeviceEngine({ getInstalledPack, modelLoaders, idleTimeout
         enqueueSentence(sentence, 0, (translation) => {
           translations[index] = translation;
           pendingCount -= 1;
-          if (pendingCount > 0) return;
-          collector.setResult(
-            text,
-            translations.includes(null)
-              ? { error: new AppError('deviceFailed', 'The model produced no valid output') }
-              : { translatedText: joinSegments(translations, separators, targetLang) },
-          );
+          if (pendingCount === 0) collector.setResult(text, createResult(segments, translations));
         });
       });
     }

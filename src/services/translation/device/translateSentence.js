@@ -5,9 +5,15 @@
 // Invariant: a returned translation holds every protected span and number of its source.
 import { translateCommonPhrase } from '../commonPhrases.js';
 import { findClauseBoundary, findGraphemeBoundary, findWordBoundary } from '../text/boundaries.js';
-import { convertToUppercase, matchInitialCase } from '../text/letterCase.js';
+import { convertChineseScript } from '../text/chineseScript.js';
+import {
+  capitalizeText,
+  convertToUppercase,
+  hasUppercase,
+  matchInitialCase,
+} from '../text/letterCase.js';
 import { measureTextLength } from '../text/measureTextLength.js';
-import { hasSameNumbers } from '../text/numbers.js';
+import { containsNumbers, hasSurplusNumbers } from '../text/numbers.js';
 import { createPieces, getMaskedText, isProse, slicePieces } from '../text/pieces.js';
 import { insertPlaceholders, restorePlaceholders } from '../text/placeholders.js';
 import { hasUnmaskedWords } from '../text/protectedSpans.js';
@@ -32,7 +38,7 @@ function* runConcurrently(generators) {
 
 /** Models turn labels and fragments into sentences; this undoes the capital and the full stop. */
 function matchSourceForm(output, input, { targetLang, isUppercase }) {
-  let text = output;
+  let text = convertChineseScript(output, targetLang);
   if (!FINAL_PUNCTUATION.test(input)) text = text.replace(/(?<!\..?)[.。]$/, '').trimEnd();
   if (/[,;:]$/.test(input) && !/[,;:、，；：،]$/.test(text)) text += input.at(-1);
   // Models trained on subtitles prefix a dialogue dash.
@@ -42,31 +48,42 @@ function matchSourceForm(output, input, { targetLang, isUppercase }) {
     : matchInitialCase(text, input, targetLang);
 }
 
+// On short input, a small change often takes a model out of its failure.
+
 function toggleFullStop(text) {
   return FINAL_PUNCTUATION.test(text)
     ? text.replace(/[.。]$/, '')
     : `${text.replace(/[,;:]$/, '')}.`;
 }
 
-/** One model call. After `previousFault`, the input is changed. Returns `{ text }` or `{ fault }`. */
-function* attemptTranslation(pieces, context, previousFault) {
-  const masking = insertPlaceholders(pieces, Boolean(previousFault));
-  const { input } = masking;
-  const isReworded = previousFault && previousFault !== 'spanChanged';
-  const [output] = yield [isReworded ? toggleFullStop(input) : input];
-  if (!output.isComplete) return { fault: 'tooLong' };
+function toggleCapital(word) {
+  return hasUppercase(word) ? word.toLowerCase() : capitalizeText(word);
+}
 
+/** One model call. Returns `{ text }`, `{ lostPieces }` when a span changed, or `{}`. */
+function* attemptTranslation(pieces, context, { lostPieces, varyInput } = {}) {
+  const masking = insertPlaceholders(pieces, lostPieces);
+  const { input } = masking;
+  const [output] = yield [varyInput ? varyInput(input) : input];
   const outputText = removeDoubling(output.text, input);
-  const fault = findOutputFault(outputText, input);
-  if (fault) return { fault };
+  if (!output.isComplete || findOutputFault(outputText, input)) return {};
 
   const formattedText = matchSourceForm(outputText, input, context);
   const text = restorePlaceholders(formattedText, masking);
-  const isIntact =
+  const isCodeLost = (piece) =>
+    piece.kind === 'code' && !(text ?? formattedText).includes(piece.text);
+  if (
     text !== null &&
-    hasSameNumbers(input, formattedText) &&
-    pieces.every((piece) => piece.kind !== 'code' || text.includes(piece.text));
-  return isIntact ? { text } : { fault: 'spanChanged' };
+    containsNumbers(formattedText, input) &&
+    !hasSurplusNumbers(formattedText, input) &&
+    !pieces.some(isCodeLost)
+  ) {
+    return { text };
+  }
+  if (pieces.every(isProse)) return {};
+  const isNumberLost = (piece) =>
+    piece.kind === 'number' && !containsNumbers(formattedText, piece.text);
+  return { lostPieces: pieces.filter((piece) => isCodeLost(piece) || isNumberLost(piece)) };
 }
 
 /** The offsets at which to cut a text that the model failed on as a whole. */
@@ -81,17 +98,25 @@ function findCutIndexes(maskedText) {
   return index ? [index] : [];
 }
 
+/** Parts that touch in the source, as in "<b>word</b>", stay joined unless its script has no spaces. */
+function joinParts(previousText, nextText, sourceJunction) {
+  const isJoined = !/[ \p{Lo}、，；：]/u.test(sourceJunction);
+  return previousText + (isJoined ? '' : getWordSeparator(previousText, nextText)) + nextText;
+}
+
 /** Translates the parts separately. A single word that fails stays in the source language. */
 function* translateInParts(pieces, context) {
   const maskedText = getMaskedText(pieces);
   const offsets = [0, ...findCutIndexes(maskedText), maskedText.length];
   const parts = offsets.slice(1).flatMap((end, index) => {
-    const partText = maskedText.slice(offsets[index], end);
-    const start = end - partText.trimStart().length;
-    const partPieces = slicePieces(pieces, start, start + partText.trim().length);
-    return partPieces.length > 0
-      ? [{ pieces: partPieces, hasWords: hasUnmaskedWords(partText) }]
-      : [];
+    const partText = maskedText.slice(offsets[index], end).trimStart();
+    if (!partText) return [];
+    const start = end - partText.length;
+    return {
+      pieces: slicePieces(pieces, start, start + partText.trimEnd().length),
+      hasWords: hasUnmaskedWords(partText),
+      junction: maskedText.slice(start - 1, start + 1),
+    };
   });
   if (parts.length < 2) return null;
 
@@ -100,11 +125,8 @@ function* translateInParts(pieces, context) {
   );
   if (parts.every(({ hasWords }, index) => !hasWords || translations[index] === null)) return null;
   return translations
-    .map((translation, index) => {
-      if (translation !== null) return translation;
-      return copyPieces(parts[index].pieces, context);
-    })
-    .reduce((text, part) => text + getWordSeparator(text, part) + part);
+    .map((translation, index) => translation ?? copyPieces(parts[index].pieces, context))
+    .reduce((text, partText, index) => joinParts(text, partText, parts[index].junction));
 }
 
 function copyPieces(pieces, { sourceLang, isUppercase }) {
@@ -116,11 +138,18 @@ function copyPieces(pieces, { sourceLang, isUppercase }) {
 }
 
 function* translatePieces(pieces, context) {
-  if (!hasUnmaskedWords(getMaskedText(pieces))) return copyPieces(pieces, context);
-  const firstAttempt = yield* attemptTranslation(pieces, context);
-  if (!firstAttempt.fault) return firstAttempt.text;
-  const secondAttempt = yield* attemptTranslation(pieces, context, firstAttempt.fault);
-  return secondAttempt.fault ? yield* translateInParts(pieces, context) : secondAttempt.text;
+  const maskedText = getMaskedText(pieces);
+  if (!hasUnmaskedWords(maskedText)) return copyPieces(pieces, context);
+  const { text, lostPieces } = yield* attemptTranslation(pieces, context);
+  if (text) return text;
+
+  const retries = lostPieces ? [{ lostPieces }] : [{ varyInput: toggleFullStop }];
+  if (!/[ \x02]/.test(maskedText)) retries.push({ varyInput: toggleCapital });
+  for (const retry of retries) {
+    const attempt = yield* attemptTranslation(pieces, context, retry);
+    if (attempt.text) return attempt.text;
+  }
+  return yield* translateInParts(pieces, context);
 }
 
 /** Translates the word of "no no no no" once: on repeated input, a model does not stop. */

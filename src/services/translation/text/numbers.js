@@ -1,3 +1,7 @@
+import { measureTextLength } from './measureTextLength.js';
+
+// "two" may become "2", once per this much text.
+const LENGTH_PER_NEW_NUMBER = 25;
 const NON_ASCII_DIGITS = /[\u0660-\u0669\u06f0-\u06f9\u0966-\u1819\uff10-\uff19]/g;
 const GROUP_SEPARATORS = /(?<=\d)[ .,'’٬](?=\d{3}(?!\d))/g;
 // Chinese, Japanese and Korean count in ten-thousands and number their months.
@@ -24,11 +28,18 @@ function listSignificantDigits(text) {
 
 const countValue = (values, value) => values.filter((other) => other === value).length;
 
+/** A decimal separator may be localized, or become that of a time, but may not disappear. */
+function hasSameFractions(source, target) {
+  const compactTarget = target.replace(GROUP_SEPARATORS, '').replace(/[,:٫]| ?h ?/g, '.');
+  const fractions = source.replace(GROUP_SEPARATORS, '').match(/\d[.,]\d/g) ?? [];
+  return fractions.every((fraction) => compactTarget.includes(fraction.replace(',', '.')));
+}
+
 /**
- * True when each number of `sourceText` appears equally often in `translation`. Separators, order
- * and the digits' script may differ, and a spelled-out number may become digits.
+ * True when each number of `sourceText` appears in `translation`. Separators, order and the digits'
+ * script may differ.
  */
-export function hasSameNumbers(sourceText, translation) {
+export function containsNumbers(translation, sourceText) {
   const asciiSource = convertToAsciiDigits(sourceText);
   if (!/\d/.test(asciiSource)) return true;
   const target = convertToAsciiDigits(translation).toLowerCase();
@@ -38,9 +49,21 @@ export function hasSameNumbers(sourceText, translation) {
 
   const isRescaled = MYRIAD_UNIT.test(source) || MYRIAD_UNIT.test(target);
   const [expected, actual] = [source, target].map(isRescaled ? listSignificantDigits : listNumbers);
-  const isSurplusAllowed = isRescaled || /[月월]/.test(target);
-  return expected.every((value) => {
-    const surplus = countValue(actual, value) - countValue(expected, value);
-    return surplus === 0 || (surplus > 0 && isSurplusAllowed);
-  });
+  return (
+    expected.every((value) => countValue(actual, value) >= countValue(expected, value)) &&
+    (isRescaled || hasSameFractions(source, target))
+  );
+}
+
+/** True when `translation` repeats a number, or has more new ones than words could have become. */
+export function hasSurplusNumbers(translation, sourceText) {
+  const target = convertToAsciiDigits(translation).replace(NUMBERED_MONTHS, ' ');
+  if (!/\d/.test(target)) return false;
+  const expected = listNumbers(convertToAsciiDigits(sourceText));
+  const actual = listNumbers(target);
+  return (
+    expected.some((value) => countValue(actual, value) > countValue(expected, value)) ||
+    actual.length - expected.length >
+      Math.ceil(measureTextLength(sourceText) / LENGTH_PER_NEW_NUMBER)
+  );
 }

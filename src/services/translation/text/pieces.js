@@ -4,25 +4,11 @@ import { capitalizeText, convertToLowercase, isUppercaseText } from './letterCas
 import { findProtectedSpans, SPAN_FILLER } from './protectedSpans.js';
 import { findForeignScriptRuns } from './scripts.js';
 
-// Equivalent spellings for characters that a model's vocabulary lacks.
+// Each entry is a character and an accepted spelling of it, for a vocabulary that lacks the first.
 const CHARACTER_FALLBACKS = new Map(
-  Object.entries({
-    "'": '’‘ʼ´',
-    '"': '“”„«»',
-    '-': '–—‑‐',
-    '...': '…',
-    oe: 'œ',
-    Oe: 'Œ',
-    ș: 'ş',
-    ş: 'ș',
-    ț: 'ţ',
-    ţ: 'ț',
-    Ș: 'Ş',
-    Ş: 'Ș',
-    Ț: 'Ţ',
-    Ţ: 'Ț',
-    '': '¿¡',
-  }).flatMap(([fallback, characters]) => [...characters].map((character) => [character, fallback])),
+  `’' ‘' ʼ' ´' “" ”" „" «" »" –- —- ‑- ‐- …... ¿ ¡ œoe ŒOe şș șş ţț țţ ŞȘ ȘŞ ŢȚ ȚŢ ÀA ÂA ÇC ÉE ÈE ÊE ÎI ÔO`
+    .split(' ')
+    .map((entry) => [entry[0], entry.slice(1)]),
 );
 const CASED_LETTER = /[\p{Lu}\p{Ll}\u0300-\u036f]/u;
 // Several uppercase words in a row, within mixed-case text, are emphasis and not acronyms.
@@ -64,6 +50,13 @@ function splitAtSpans(text, spans) {
   return pieces;
 }
 
+/** Shortens runs of spaces, and stretched words: "noooo" to "no" and "goooood" to "good". */
+function shortenRepeatedCharacters(text) {
+  const spacedText = text.replace(/ {2,}/g, ' ');
+  if (!/(.)\1{3}/.test(spacedText)) return spacedText;
+  return spacedText.replace(/(\p{L})\1{3,}(?!\p{L})/gu, '$1').replace(/(\p{L})\1{3,}/gu, '$1$1');
+}
+
 /** Widens a span to whole words, since half of a name such as "Łódź" cannot be translated. */
 function expandToWord(text, span) {
   let { start, end } = span;
@@ -78,14 +71,14 @@ function protectUnknownText(prose, { sourceLang, findUnknownSpans }) {
   let text = prose;
   let unknownSpans = findUnknownSpans(text);
   if (unknownSpans.length > 0) {
-    const respell = (character) =>
-      [
-        CHARACTER_FALLBACKS.get(character),
-        /[À-Þ]/.test(character) ? character.toLowerCase() : undefined,
-      ].find((candidate) => candidate !== undefined && findUnknownSpans(candidate).length === 0) ??
-      character;
+    const respellCharacter = (character) => {
+      const fallback = CHARACTER_FALLBACKS.get(character);
+      return fallback === undefined || findUnknownSpans(fallback).length > 0 ? character : fallback;
+    };
     text = splitAtSpans(text, unknownSpans)
-      .map((piece) => (isProse(piece) ? piece.text : Array.from(piece.text, respell).join('')))
+      .map((piece) =>
+        isProse(piece) ? piece.text : Array.from(piece.text, respellCharacter).join(''),
+      )
       .join('');
     unknownSpans = findUnknownSpans(text).map((span) => expandToWord(text, span));
   }
@@ -108,11 +101,11 @@ export function createPieces(sentence, { sourceLang, findUnknownSpans }) {
 
   const pieces = splitAtSpans(sentence, spans).flatMap((piece, index) => {
     if (!isProse(piece)) return [piece];
-    const spacedText = piece.text.replace(/ {2,}/g, ' ');
-    let text = spacedText;
+    const plainText = shortenRepeatedCharacters(piece.text);
+    let text = plainText;
     if (isUppercase) text = lowercase(text);
     else if (/[A-ZА-Я] [A-ZА-Я]/.test(text)) text = text.replace(UPPERCASE_PHRASES, lowercase);
-    if (index === 0 && text !== spacedText) text = capitalizeText(text, sourceLang);
+    if (index === 0 && text !== plainText) text = capitalizeText(text, sourceLang);
     return protectUnknownText(text, { sourceLang, findUnknownSpans });
   });
   return { pieces, isUppercase };

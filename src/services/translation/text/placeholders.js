@@ -24,43 +24,47 @@ function mergeMaskedPieces(pieces, isMasked) {
   return groups;
 }
 
+/** A placeholder that touches a word would be tokenized as part of it, so it gets a space. */
+function getPadding(neighbor, delimiters) {
+  const padding = neighbor === undefined || delimiters.test(neighbor) ? '' : ' ';
+  // Next to a script without spaces, the translation needs the space that the source lacks.
+  return { padding, removalPattern: padding && !/\p{Lo}/u.test(neighbor) ? ' ?' : '' };
+}
+
 /**
- * Returns the model's `input` and the `placeholders` in it. Codes and numbers stay visible unless
- * `isStrict`, because they are usually copied correctly and their value affects the wording.
+ * Returns the model's `input` and the `placeholders` in it. A code or number stays visible, because
+ * it is usually copied correctly and its value affects the wording, unless it is one of
+ * `lostPieces`: those that a previous attempt changed. A retry also uses another letter.
  */
-export function insertPlaceholders(pieces, isStrict) {
+export function insertPlaceholders(pieces, lostPieces) {
   const isMasked = (piece) =>
-    isStrict ? !isProse(piece) : ALWAYS_MASKED_KINDS.includes(piece.kind);
+    ALWAYS_MASKED_KINDS.includes(piece.kind) || lostPieces?.includes(piece);
   const visibleText = joinPieces(pieces.filter((piece) => !isMasked(piece)));
   if (!pieces.some(isMasked)) return { input: visibleText, placeholders: [] };
 
-  const letters = PLACEHOLDER_LETTERS.slice(isStrict ? 1 : 0);
-  const letter =
-    letters.find((candidate) => !new RegExp(`${candidate} ?\\d`, 'i').test(visibleText)) ??
-    letters[0];
+  const letters = PLACEHOLDER_LETTERS.slice(lostPieces ? 1 : 0);
+  const isUnused = (candidate) => !new RegExp(`\\b${candidate} ?\\d`, 'i').test(visibleText);
+  const letter = letters.find(isUnused) ?? letters[0];
   const placeholders = [];
-  const groups = mergeMaskedPieces(pieces, isMasked);
-  const parts = groups.map(({ text, kind, isMasked: isGroupMasked }, index) => {
-    if (!isGroupMasked) return text;
-    const isQuantity = kind === 'number' && !/[a-z:]/i.test(text);
-    const token = isQuantity
-      ? String(FIRST_NUMBER_PLACEHOLDER + placeholders.length)
-      : `${letter}${placeholders.length + 1}`;
-    // A placeholder that touches a word would be tokenized as part of it.
-    const isPaddedBefore =
-      !isQuantity && !OPENING_CHARACTER.test(groups[index - 1]?.text.at(-1) ?? ' ');
-    const isPaddedAfter = !isQuantity && !CLOSING_CHARACTER.test(groups[index + 1]?.text[0] ?? ' ');
-    const isMarkup = /^<.*>$/.test(text);
-    placeholders.push({
-      text,
-      isMarkup,
-      // Only tags lose their padding again: other spans need it where the source has no spaces.
-      pattern: new RegExp(
-        `${isMarkup && isPaddedBefore ? ' ?' : ''}(?<![a-z\\d])${token.replace(letter, '$& ?')}(?!\\d)${isMarkup && isPaddedAfter ? ' ?' : ''}`,
-        'gi',
-      ),
-    });
-    return `${isPaddedBefore ? ' ' : ''}${token}${isPaddedAfter ? ' ' : ''}`;
+  let nextNumber = FIRST_NUMBER_PLACEHOLDER;
+
+  const parts = mergeMaskedPieces(pieces, isMasked).map((group, index, groups) => {
+    const { text, kind } = group;
+    if (!group.isMasked) return text;
+    if (kind === 'number' && !/[a-z:]/i.test(text)) {
+      while (visibleText.includes(nextNumber)) nextNumber += 1;
+      placeholders.push({
+        text,
+        pattern: new RegExp(`(?<!\\d[.,]?)${nextNumber}(?![.,]?\\d)`, 'g'),
+      });
+      return nextNumber++;
+    }
+    const number = placeholders.length + 1;
+    const before = getPadding(groups[index - 1]?.text.at(-1), OPENING_CHARACTER);
+    const after = getPadding(groups[index + 1]?.text[0], CLOSING_CHARACTER);
+    const source = `${before.removalPattern}(?<![a-z\\d])${letter} ?${number}(?!\\d)${after.removalPattern}`;
+    placeholders.push({ text, pattern: new RegExp(source, 'gi'), isMarkup: /^<.*>$/.test(text) });
+    return `${before.padding}${letter}${number}${after.padding}`;
   });
   return { input: parts.join(''), placeholders, letter };
 }
@@ -69,13 +73,14 @@ export function insertPlaceholders(pieces, isStrict) {
 export function restorePlaceholders(output, { placeholders, letter }) {
   if (placeholders.length === 0) return output;
   const occurrences = [];
-  let lastMarkupIndex = -1;
+  let markupEnd = -Infinity;
   for (const { text, pattern, isMarkup } of placeholders) {
     const matches = Array.from(output.matchAll(pattern));
     if (matches.length !== 1) return null;
     const [{ index: start, 0: match }] = matches;
-    if (isMarkup && start < lastMarkupIndex) return null;
-    if (isMarkup) lastMarkupIndex = start;
+    // Tags must keep their order, and the text between them.
+    if (isMarkup && start <= markupEnd + 1) return null;
+    if (isMarkup) markupEnd = start + match.length;
     occurrences.push({ start, end: start + match.length, text });
   }
   occurrences.sort((first, second) => first.start - second.start);

@@ -1,7 +1,7 @@
 // Finds the parts of a text that translation must not change. A span is `{ start, end, kind }`:
-//   symbol    emoji, pictographs and emoticons
+//   symbol    emoji, pictographs, emoticons, laughter and runs of punctuation
 //   verbatim  addresses, handles, markup and file names
-//   code      identifiers with digits: booking codes, versions, phone numbers, dates
+//   code      identifiers: booking codes, versions, phone numbers, dates
 //   number    a quantity, whose separators may be localized but whose digits may not change
 // Every pattern is anchored at a token start or bounded, so matching is linear in the text length.
 
@@ -56,6 +56,22 @@ const SPAN_RULES = [
     trigger: /[©®\u203c-\u2bff\u3030-\u303d\u3200-\u33ff\ud800-\uf8ff\ufffd]|[:;=<^]\S/,
     source: SYMBOL_PATTERNS.join('|'),
   },
+  // A model continues a repetition forever.
+  {
+    kind: 'symbol',
+    trigger: /[!?._=*~-]{3}/,
+    source: String.raw`(?<=[!?])[!?]{2,}|[._=*~-]{4,}`,
+  },
+  {
+    kind: 'symbol',
+    trigger: /h[aei] ?h[aei]|j[ae]j|kkk|www|[ㅋㅎㅠ]/i,
+    source: String.raw`(?<![${NAME}])(?:[hH][aAeEi](?: ?[hH][aAeEi])+h?|(?:[jJ][aAeE]){2,}|k{3,}|w{3,}|[ㅋㅎㅠ]{2,})(?![${NAME}])`,
+  },
+  {
+    kind: 'code',
+    trigger: /[A-Z]{5}/,
+    source: String.raw`(?<![${NAME}])[B-DF-HJ-NP-TV-XZ]{5,}(?![${NAME}-])`,
+  },
   {
     kind: 'code',
     trigger: /\d/,
@@ -71,7 +87,9 @@ const SPAN_RULES = [
   {
     kind: 'number',
     trigger: /[\d\u0660-\u1819\uff10-\uff19]/,
-    source: String.raw`\p{Nd}+(?:[.,:h]\p{Nd}+| \d{3}(?!\d))*(?: ?(?:[ap]\.m\.|[ap]m\b|[AP]M\b)|h\b)?`,
+    source:
+      String.raw`\p{Nd}+(?:[.,:h]\p{Nd}+|(?: \d{3}| h \d\d)(?!\d))*` +
+      String.raw`(?: ?[ap]\.m\.|(?: ?pm|am| am(?! [A-Z\d])| ?[AP]M|h|st|nd|rd|th|er?|ème)(?![${NAME}]))?`,
   },
 ].map(({ source, ...rule }) => ({ ...rule, pattern: new RegExp(source, 'gu') }));
 

@@ -3,14 +3,20 @@
 import { findClauseBoundary, findGraphemeBoundary, findWordBoundary } from './boundaries.js';
 import { hasLowercase, hasUppercase } from './letterCase.js';
 import { measureTextLength } from './measureTextLength.js';
-import { findProtectedSpans, hasUnmaskedWords, SYMBOL_FILLER } from './protectedSpans.js';
+import {
+  findProtectedSpans,
+  hasUnmaskedWords,
+  SPAN_FILLER,
+  SYMBOL_FILLER,
+} from './protectedSpans.js';
 
 const MAX_SENTENCE_LENGTH = 360;
 // Text without punctuation is usually several sentences, of which a model would drop some.
 const MAX_UNPUNCTUATED_LENGTH = 140;
+const CONTEXT_LENGTH = 30;
 
 const BOUNDARY_CANDIDATES =
-  /[\n\t]| [·•|](?= )|[。！？।۔။។።։]+[」』）”’]*|[.!?…؟]+(?:["”’')\]]| ?»(?= |$))*|\x01+(?= )|:(?= )/g;
+  /[\n\t]| [·•|](?= )|[。！？।۔။។።։]+[」』）”’]*|[.!?…؟]+(?:["”’')\]]| ?»(?= |$))*|\x01+|:(?= )/g;
 const LEADING_MARKERS =
   /^(?:[\s\x01•·‣◦]|[-–—]+(?!\x02)|(?:[*+>#]+|\[[ xX]\]|\x02{1,2}[.)]|[a-z]\))(?= ))+/;
 const TRAILING_MARKERS = ` \n\t·•|${SYMBOL_FILLER}`;
@@ -22,27 +28,42 @@ const ABBREVIATIONS = new Set(
   руб тыс стр вул`.split(/\s+/),
 );
 
+// German writes an ordinal with a full stop, before a capitalized noun: "am 3. Mai".
+const ORDINAL_DETERMINERS =
+  /^(?:[aiz]u?m|zur|vom|beim|bis|d(?:as|ie|e[mnrs])|(?:[ms]ein|ihr)e?[mnrs]?)$/i;
+const ORDINAL_NOUNS = /^(?:Jan|Feb|Mär|Apr|Mai\b|Ju[nl]i|Aug|Sep|Okt|Nov|Dez|Jahrh)/;
+
+function isSentenceEndingStop(previousWords, nextText) {
+  const previousWord = previousWords.at(-1);
+  if (/^\x02{1,2}$/.test(previousWord)) {
+    const isOrdinal =
+      ORDINAL_DETERMINERS.test(previousWords.at(-2)) || ORDINAL_NOUNS.test(nextText);
+    return !isOrdinal && hasUppercase(nextText[0]);
+  }
+  // Initials, and abbreviations such as "e.g.".
+  if (/^\p{L}$|\./u.test(previousWord) || ABBREVIATIONS.has(previousWord.toLowerCase()))
+    return false;
+  // Chat does not capitalize, so only a short word before lowercase counts as an abbreviation.
+  return previousWord.length > 3 || !(hasLowercase(nextText[0]) || nextText[0] === SPAN_FILLER);
+}
+
 function isSentenceBoundary(maskedText, { 0: mark, index }) {
   if (!/^[.!?…؟\x01:]/.test(mark)) return true;
-  const end = index + mark.length;
-  const nextCharacter = /^ +(\S)/.exec(maskedText.slice(end, end + 20))?.[1];
-  if (!nextCharacter) return false;
-  const previousWords = maskedText
-    .slice(Math.max(0, index - 30), index)
-    .trim()
-    .split(/[\s(]/);
-  const previousWord = previousWords.at(-1);
+  const previousText = maskedText.slice(Math.max(0, index - CONTEXT_LENGTH), index).trim();
+  const previousWords = previousText.split(/[\s("“«]+/);
+  const followingText = maskedText.slice(index + mark.length, index + mark.length + CONTEXT_LENGTH);
+  const nextText = followingText.trimStart();
+  if (!nextText) return false;
 
-  // In chat, an emoji stands for the full stop.
-  if (mark[0] === SYMBOL_FILLER)
-    return hasUppercase(nextCharacter) && previousWords.join('').length > 2;
+  // In chat an emoji usually ends a clause, except after a lone short word: "I ❤️ Paris".
+  if (mark[0] === SYMBOL_FILLER) {
+    return measureTextLength(previousText) > 3 && !/^[.,;:!?)、。，！？]/.test(nextText);
+  }
+  if (nextText === followingText) return false;
   // An uppercase heading, as in "WARNING: Hot surface", needs its own case handling.
-  if (mark === ':') return /^\p{Lu}{4,}$/u.test(previousWord);
-  if (mark !== '.') return /^[!?؟]+$/.test(mark) || !hasLowercase(nextCharacter);
-  // Initials, "e.g." and ordinals such as "3. Mai".
-  if (previousWord.length < 2 || /\.|^\x02{2}$/.test(previousWord)) return false;
-  if (ABBREVIATIONS.has(previousWord.toLowerCase())) return false;
-  return previousWord.length > 3 || !(hasLowercase(nextCharacter) || nextCharacter === '\x02');
+  if (mark === ':') return /^\p{Lu}{4,}$/u.test(previousWords.at(-1));
+  if (mark === '.') return isSentenceEndingStop(previousWords, nextText);
+  return /^[!?؟]+$/.test(mark) || !hasLowercase(nextText[0]);
 }
 
 /** Narrows a range to exclude markers, and a quotation mark whose partner is in another sentence. */
@@ -67,7 +88,7 @@ function splitLongRange(maskedText, range, maxLength) {
   if (!hasUnmaskedWords(sentence)) return [];
   const isShort =
     sentence.length * 3 <= maxLength ||
-    measureTextLength(sentence.replace(/[\x01\x02]{12,}/g, '\x02')) <= maxLength;
+    measureTextLength(sentence.replace(/[\x01\x02]{12,}/g, SPAN_FILLER)) <= maxLength;
   if (isShort) return [{ start, end }];
 
   const clauseIndex = findClauseBoundary(sentence);
