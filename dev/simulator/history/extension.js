@@ -1,1 +1,3 @@
-export const historyExtension = {};
+import { ShareSheet } from './ShareSheet.js';
+
+export const historyExtension = { Layer: ShareSheet };

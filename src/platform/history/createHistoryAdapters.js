@@ -1,3 +1,13 @@
+import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
+import { createSqliteAdapter } from './createSqliteAdapter.js';
+
 export function createHistoryAdapters() {
-  return {};
+  return {
+    sqlite: createSqliteAdapter(),
+    shareSheet: {
+      shareText: (message) => Share.share({ message }),
+      shareFile: ({ path, mimeType }) => shareAsync(`file://${encodeURI(path)}`, { mimeType }),
+    },
+  };
 }

@@ -1,3 +1,9 @@
-export function createTestHistoryAdapters() {
-  return {};
+import { createFakeShareSheet } from '../../../dev/fakes/history/createFakeShareSheet.js';
+import { createNodeSqlite } from '../../../scripts/eval/createNodeSqlite.js';
+
+export function createTestHistoryAdapters({ simulator, adapters }) {
+  return {
+    sqlite: createNodeSqlite(),
+    shareSheet: createFakeShareSheet({ simulator, fileSystem: adapters.fileSystem }),
+  };
 }
