@@ -1,3 +1,6 @@
+import { createAudioPlayerAdapter } from './createAudioPlayerAdapter.js';
+import { createSpeechSynthesizer } from './createSpeechSynthesizer.js';
+
 export function createSpeechAdapters() {
-  return {};
+  return { speechSynthesizer: createSpeechSynthesizer(), audioPlayer: createAudioPlayerAdapter() };
 }

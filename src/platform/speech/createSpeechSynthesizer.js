@@ -1,0 +1,37 @@
+import { requireNativeModule } from 'expo';
+import * as Speech from 'expo-speech';
+import { Platform } from 'react-native';
+
+export function createSpeechSynthesizer() {
+  return {
+    async listVoices() {
+      const voices = await Speech.getAvailableVoicesAsync();
+      return voices.map(({ identifier, language, quality }) => ({
+        id: identifier,
+        localeTag: language,
+        isEnhanced: quality === Speech.VoiceQuality.Enhanced,
+      }));
+    },
+
+    // AVSpeechSynthesizer lists installed voices only.
+    listNetworkVoiceIds: async () =>
+      Platform.OS === 'ios' ? [] : requireNativeModule('TapglotVoices').getNetworkVoiceIds(),
+
+    /** Resolves when the utterance ends or is stopped. */
+    play: ({ text, voice, rate, onStart }) =>
+      new Promise((resolve, reject) => {
+        Speech.speak(text, {
+          // Android passes this to Locale(language), which does not parse a region or a script.
+          language: voice.localeTag.split('-')[0],
+          voice: voice.id,
+          rate,
+          onStart,
+          onDone: resolve,
+          onStopped: resolve,
+          onError: reject,
+        });
+      }),
+
+    stop: () => Speech.stop(),
+  };
+}
