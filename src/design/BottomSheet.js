@@ -57,7 +57,11 @@ export function BottomSheet({ isVisible, title, onClose, isFullHeight = false, c
           {isFullHeight ? (
             children
           ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
               {children}
             </ScrollView>
           )}

@@ -8,6 +8,7 @@ export function getDownloadableLanguageCodes(error) {
 }
 
 function describeMissingPacks(languageCodes, t) {
+  if (languageCodes.length === 0) return t('common:errors.anyPackMissing');
   const onlineOnlyCodes = languageCodes.filter((code) => !packLanguageCodes.includes(code));
   const [key, codes] =
     onlineOnlyCodes.length > 0

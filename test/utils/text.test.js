@@ -1,4 +1,5 @@
 import { countCharacters } from '../../src/utils/countCharacters.js';
+import { extractSingleWord } from '../../src/utils/extractSingleWord.js';
 import { formatBytes } from '../../src/utils/formatBytes.js';
 import { normalizeSearchText } from '../../src/utils/normalizeSearchText.js';
 
@@ -24,4 +25,16 @@ test.each([
   [11_240_000_000, 'de', '11,2 GB'],
 ])('formatBytes formats %d bytes for %s as %s', (sizeBytes, localeTag, expectedText) => {
   expect(formatBytes(sizeBytes, localeTag)).toBe(expectedText);
+});
+
+test.each([
+  [' ¡Hola! ', 'Hola'],
+  ['aujourd’hui', 'aujourd’hui'],
+  ['cafe\u0301', 'café'],
+  ['駅。', '駅'],
+  ['駅はどこにありますか', null],
+  ['thank you', null],
+  ['12:45', null],
+])('extractSingleWord maps %j to %j', (text, expectedWord) => {
+  expect(extractSingleWord(text)).toBe(expectedWord);
 });
