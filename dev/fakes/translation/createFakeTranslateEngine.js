@@ -3,11 +3,11 @@ import { createOnlineError } from '../../../src/services/translation/online/libr
 import { throwIfAborted } from '../../../src/utils/AppError.js';
 import { ONLINE_TIMEOUT_MS } from '../../../src/utils/requestJson.js';
 import { SAMPLE_ROWS } from './sampleRows.js';
-import { hasSampleMiss, translateSampleText } from './sampleTable.js';
+import { findSampleMiss, translateSampleText } from './sampleTable.js';
 
 function findSampleLanguage(text) {
   const languageCodes = Object.keys(SAMPLE_ROWS[0]);
-  return languageCodes.find((code) => !hasSampleMiss(translateSampleText(text, code, code)));
+  return languageCodes.find((code) => !findSampleMiss(translateSampleText(text, code, code)));
 }
 
 /** An in-process online `TranslateEngine` that answers from the sample table. */

@@ -1,3 +1,4 @@
+import { createControlledFetch } from './createControlledFetch.js';
 import { createSampleModelLoader } from './createSampleModelLoader.js';
 
 async function readDetectionModel() {
@@ -6,11 +7,12 @@ async function readDetectionModel() {
   return new Uint8Array(await response.arrayBuffer());
 }
 
-export function createSimulatedTranslationAdapters({ adapters }) {
+export function createSimulatedTranslationAdapters({ simulator, adapters }) {
   const loadSampleModel = createSampleModelLoader({
     readText: (path) => adapters.fileSystem.readText(path),
   });
   return {
+    fetch: createControlledFetch(adapters.fetch, simulator.controls),
     readDetectionModel,
     modelLoaders: { ...adapters.modelLoaders, 'sample-table': loadSampleModel },
   };

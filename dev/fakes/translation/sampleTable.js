@@ -2,6 +2,7 @@
 // ignores case, accents and punctuation, tolerates OCR noise, and carries over the input's numbers
 // and placeholders. A miss returns "[fr] text".
 import { distance } from 'fastest-levenshtein';
+import { resolveLanguageCode } from '../../../src/data/languages.js';
 import {
   CHINESE_SCRIPT_CODES,
   convertChineseScript,
@@ -17,7 +18,7 @@ import { normalizeSearchText } from '../../../src/utils/normalizeSearchText.js';
 import { SAMPLE_ROWS } from './sampleRows.js';
 
 const MAX_NOISE_SHARE = 0.13;
-const MISS_PREFIX = /\[[a-z]{2,3}(?:-Han[st])?\] /i;
+const MISS_PREFIX = /\[([a-z]{2,3}(?:-Han[st])?)\] /i;
 
 const entriesByLanguage = new Map();
 
@@ -91,8 +92,11 @@ function transferSpans(translation, rowSentence, input) {
   return [transferredText, ...inputTexts.slice(rowTexts.length)].join(' ');
 }
 
-export function hasSampleMiss(text) {
-  return MISS_PREFIX.test(text);
+/** Returns the first miss in `text` as `{ text, languageCode }`, or null. */
+export function findSampleMiss(text) {
+  const match = new RegExp(`${MISS_PREFIX.source}.*`, 'i').exec(text);
+  const languageCode = match && resolveLanguageCode(match[1]);
+  return languageCode && { text: match[0], languageCode };
 }
 
 export function translateSampleSentence(input, sourceLang, targetLang) {
@@ -118,12 +122,4 @@ export function translateSampleText(text, sourceLang, targetLang) {
     sentences.map((sentence) => translateSampleSentence(sentence, sourceLang, targetLang)),
     separators,
   );
-}
-
-/** The `sourceLang` sentences that the table can translate into `targetLang`. */
-export function listSampleSentences(sourceLang, targetLang) {
-  const sentences = SAMPLE_ROWS.map(
-    (row) => getRowText(row, targetLang) && getRowText(row, sourceLang),
-  );
-  return [...new Set(sentences.filter(Boolean))];
 }

@@ -1,8 +1,8 @@
-import { AUTO_LANGUAGE } from '../../data/languages.js';
 import { createTranslator } from '../../services/translation/createTranslator.js';
 import { createLanguageDetector } from '../../services/translation/detection/createLanguageDetector.js';
 import { createDeviceEngine } from '../../services/translation/device/createDeviceEngine.js';
 import { createOnlineEngine } from '../../services/translation/online/createOnlineEngine.js';
+import { observeStore } from '../observeStore.js';
 import { selectServers } from '../settings/selectors.js';
 
 function selectEnvironment(state) {
@@ -11,9 +11,7 @@ function selectEnvironment(state) {
     settings,
     isConnected: device.isConnected,
     translateUrl: selectServers(state).translateUrl,
-    recentLanguageCodes: [...settings.recentLanguages, device.languageCode].filter(
-      (code) => code !== AUTO_LANGUAGE,
-    ),
+    recentLanguageCodes: [...settings.recentLanguages, device.languageCode],
   };
 }
 
@@ -38,12 +36,10 @@ export const translationFeature = {
   // The model cache's idle timer does not fire in the background. While the bubble is on, its
   // native idle event releases the models instead.
   start({ services, store }) {
-    let wasInUse = true;
-    store.subscribe(() => {
-      const { device, settings } = store.getState();
-      const isInUse = device.isForeground || settings.bubbleEnabled;
-      if (wasInUse && !isInUse) services.translator.releaseModels();
-      wasInUse = isInUse;
-    });
+    observeStore(
+      store,
+      ({ device, settings }) => device.isForeground || settings.bubbleEnabled,
+      (isInUse) => isInUse || services.translator.releaseModels(),
+    );
   },
 };

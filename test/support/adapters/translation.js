@@ -2,5 +2,6 @@ import { createSimulatedTranslationAdapters } from '../../../dev/fakes/translati
 import { readDetectionModel } from '../../../scripts/eval/readDetectionModel.cjs';
 
 export function createTestTranslationAdapters(context) {
-  return { ...createSimulatedTranslationAdapters(context), readDetectionModel };
+  const { modelLoaders } = createSimulatedTranslationAdapters(context);
+  return { modelLoaders, readDetectionModel };
 }

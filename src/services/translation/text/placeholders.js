@@ -1,7 +1,7 @@
 // Replaces protected spans with placeholders that a model tends to copy: a letter and a number for
 // a name-like span, and a two-digit number for a quantity, which keeps the grammar around it.
 // Models also drop, repeat and rewrite placeholders, so restoring verifies each one.
-import { isProse, joinPieces } from './pieces.js';
+import { joinPieces } from './pieces.js';
 
 const ALWAYS_MASKED_KINDS = ['verbatim', 'symbol'];
 const PLACEHOLDER_LETTERS = ['X', 'Z', 'Q', 'K', 'W', 'Y'];
