@@ -1,0 +1,169 @@
+// Invariants: a box covers its source text, stays inside the viewport, overlaps no other box, holds
+// 4.5:1 contrast, and never changes once it has been returned.
+import { isRightToLeft } from '../../data/languages.js';
+import { createLayoutSpace, INK_MARGIN } from './createLayoutSpace.js';
+import {
+  fitFontSize,
+  inferFontSize,
+  MIN_FONT_SIZE_SP,
+  MIN_LINE_HEIGHT_RATIO,
+} from './fitFontSize.js';
+import { clamp, getHeight, getWidth, uniteRects } from './geometry.js';
+import { selectBoxColors } from './selectBoxColors.js';
+import { breakIntoLines, getMaxLineWidth, getMaxSegmentWidth, wrapText } from './wrapText.js';
+
+const MAX_LINE_HEIGHT_RATIO = 1.4;
+const MAX_ADDED_LINE_COUNT = 3;
+
+// Wrapped lines are not filled to their ends.
+const WRAP_WIDTH_MARGIN = 1.15;
+
+// Horizontal text looks larger than a column of the same font size.
+const VERTICAL_FONT_SIZE_RATIO = 0.85;
+const GROWTH_START_SHARES = { left: 0, center: 0.5, right: 1 };
+
+function countLines(bounds, fontSize) {
+  return Math.max(1, Math.floor(getHeight(bounds) / (fontSize * MIN_LINE_HEIGHT_RATIO) + 1e-4));
+}
+
+/** The width in em that `measured` needs in order to fill no more than `lineCount` lines. */
+function estimateWidth(measured, lineCount) {
+  const unwrappedWidth = getMaxLineWidth(wrapText(measured, Infinity));
+  if (lineCount === 1) return unwrappedWidth;
+  return Math.max(getMaxSegmentWidth(measured), (unwrappedWidth / lineCount) * WRAP_WIDTH_MARGIN);
+}
+
+/** Shrinks the font to `minSize`, then grows the region. Returns `{ bounds, fontSize }`. */
+function fitText({ blockIndex, measured, maxSize, padding, alignment }, context) {
+  const { space, minSize, maxWidthRatio, textExtent } = context;
+  const startShare = GROWTH_START_SHARES[alignment];
+  let bounds = space.getRegion(blockIndex);
+  const getWidthAt = (size) =>
+    estimateWidth(measured, countLines(bounds, size)) * size + 2 * padding;
+
+  if (maxWidthRatio > 1) {
+    const width = Math.min(getWidthAt(maxSize), getWidth(bounds) * maxWidthRatio);
+    bounds = space.growWidth(blockIndex, width, startShare, textExtent);
+  }
+  const fontSize = fitFontSize(measured, {
+    width: getWidth(bounds) - 2 * padding,
+    height: getHeight(bounds),
+    minSize,
+    maxSize,
+  });
+  if (fontSize) return { bounds, fontSize };
+
+  bounds = space.growWidth(blockIndex, getWidthAt(minSize), startShare);
+  const { lines } = breakIntoLines(
+    measured,
+    (getWidth(bounds) - 2 * padding) / minSize,
+    countLines(bounds, minSize) + MAX_ADDED_LINE_COUNT,
+  );
+  bounds = space.growHeight(blockIndex, lines.length * minSize * MIN_LINE_HEIGHT_RATIO);
+  return { bounds, fontSize: minSize };
+}
+
+function createBox({ block, blockIndex, measured, sourceSize, colors }, context) {
+  const alignment = block.alignment ?? (context.isRightToLeft ? 'right' : 'left');
+  const regionWidth = getWidth(context.space.getRegion(blockIndex));
+  const padding = block.source === 'ocr' ? Math.min(sourceSize * INK_MARGIN, regionWidth / 4) : 0;
+  const preferredSize = sourceSize * (block.isVertical ? VERTICAL_FONT_SIZE_RATIO : 1);
+  const maxSize = Math.max(preferredSize, context.minSize);
+  const { bounds, fontSize } = fitText(
+    { blockIndex, measured, maxSize, padding, alignment },
+    context,
+  );
+  const { lines, isTruncated } = breakIntoLines(
+    measured,
+    (getWidth(bounds) - 2 * padding) / fontSize,
+    countLines(bounds, fontSize),
+  );
+  return {
+    blockIndex,
+    bounds,
+    lines,
+    fontSize,
+    lineHeight: clamp(
+      getHeight(bounds) / lines.length,
+      fontSize * MIN_LINE_HEIGHT_RATIO,
+      fontSize * MAX_LINE_HEIGHT_RATIO,
+    ),
+    padding,
+    alignment,
+    isRightToLeft: context.isRightToLeft,
+    backgroundColor: colors.backgroundColor,
+    textColor: colors.textColor,
+    isTruncated,
+  };
+}
+
+/**
+ * Resolves `previousBoxes` plus a box for each other block that has an entry in `translations`, with
+ * one `measureText` and one `sampleColors` call.
+ *
+ * With `maxWidthRatio` above 1, a box widens by up to that factor before its font shrinks, within the
+ * extent of all the text: on a photo, that is the known part of the paper.
+ */
+export async function computeOverlayLayout({
+  blocks,
+  translations,
+  previousBoxes = [],
+  viewport,
+  fontScale,
+  targetLang,
+  fallbackColors,
+  measureText,
+  sampleColors,
+  maxWidthRatio = 1,
+}) {
+  const space = createLayoutSpace({ blocks, previousBoxes, viewport, fontScale });
+  const drawnIndexes = new Set(previousBoxes.map(({ blockIndex }) => blockIndex));
+  const visibleIndexes = [...blocks.keys()].filter(space.getRegion);
+  const newIndexes = visibleIndexes.filter(
+    (blockIndex) => translations[blockIndex]?.trim() && !drawnIndexes.has(blockIndex),
+  );
+  if (newIndexes.length === 0) return previousBoxes;
+
+  const uniqueTexts = new Set();
+  for (const blockIndex of newIndexes) {
+    uniqueTexts.add(translations[blockIndex].trim());
+    if (!blocks[blockIndex].fontSize) uniqueTexts.add(blocks[blockIndex].text);
+  }
+  const texts = [...uniqueTexts];
+  const [measurements, samples] = await Promise.all([
+    measureText(texts, targetLang),
+    sampleColors?.(newIndexes.map(space.getRegion)),
+  ]);
+  const measuredTexts = new Map(
+    measurements.map(({ ends, widths }, index) => [
+      texts[index],
+      { text: texts[index], ends, widths },
+    ]),
+  );
+
+  const context = {
+    space,
+    maxWidthRatio,
+    minSize: MIN_FONT_SIZE_SP * fontScale,
+    isRightToLeft: isRightToLeft(targetLang),
+    textExtent: visibleIndexes.map(space.getRegion).reduce(uniteRects),
+  };
+  const newBoxes = newIndexes.map((blockIndex, sampleIndex) => {
+    const block = blocks[blockIndex];
+    const pixels = samples?.[sampleIndex];
+    return createBox(
+      {
+        block,
+        blockIndex,
+        measured: measuredTexts.get(translations[blockIndex].trim()),
+        sourceSize:
+          block.fontSize || inferFontSize(measuredTexts.get(block.text), block, fontScale),
+        colors: pixels?.length ? selectBoxColors(pixels) : fallbackColors,
+      },
+      context,
+    );
+  });
+  return [...previousBoxes, ...newBoxes].sort(
+    (first, second) => first.blockIndex - second.blockIndex,
+  );
+}

@@ -1,0 +1,54 @@
+import { clamp, getHeight, getWidth } from './geometry.js';
+import { getMaxLineWidth, getMaxSegmentWidth, wrapText } from './wrapText.js';
+
+export const MIN_FONT_SIZE_SP = 11;
+export const MIN_LINE_HEIGHT_RATIO = 1.15;
+
+const SEARCH_STEP_COUNT = 5;
+const BODY_FONT_SIZE_SP = 16;
+const MAX_INFERRED_FONT_SIZE_SP = 26;
+const MAX_UNPADDED_LINE_HEIGHT_SP = 36;
+const NODE_LINE_HEIGHT_RATIO = 1.3;
+
+/** The largest font size within the limits at which `measured` fits, or null if there is none. */
+export function fitFontSize(measured, { width, height, minSize, maxSize }) {
+  const canFit = (size) =>
+    wrapText(measured, width / size).length * size * MIN_LINE_HEIGHT_RATIO <= height + 1e-6;
+  let upper = Math.min(
+    maxSize,
+    width / getMaxSegmentWidth(measured),
+    height / MIN_LINE_HEIGHT_RATIO,
+  );
+  if (upper < minSize) return null;
+  if (canFit(upper)) return upper;
+  if (!canFit(minSize)) return null;
+  let lower = minSize;
+  for (let step = 0; step < SEARCH_STEP_COUNT; step += 1) {
+    const middle = (lower + upper) / 2;
+    if (canFit(middle)) lower = middle;
+    else upper = middle;
+  }
+  return lower;
+}
+
+/** Estimates the font size of a node, which reports only its text and its padded `bounds`. */
+export function inferFontSize(measuredSource, { bounds, isControl }, fontScale) {
+  const width = getWidth(bounds) / fontScale;
+  const height = getHeight(bounds) / fontScale;
+  const paragraphs = wrapText(measuredSource, Infinity);
+  const unwrappedSize = width / getMaxLineWidth(paragraphs);
+  const lineHeight = height / paragraphs.length;
+
+  let size = Math.min(unwrappedSize, lineHeight / NODE_LINE_HEIGHT_RATIO);
+  if (unwrappedSize < BODY_FONT_SIZE_SP && lineHeight > unwrappedSize * 2) {
+    size = fitFontSize(measuredSource, {
+      width,
+      height: (height * MIN_LINE_HEIGHT_RATIO) / NODE_LINE_HEIGHT_RATIO,
+      minSize: MIN_FONT_SIZE_SP,
+      maxSize: BODY_FONT_SIZE_SP + 1,
+    });
+  } else if (isControl || lineHeight > MAX_UNPADDED_LINE_HEIGHT_SP) {
+    size = Math.min(size, BODY_FONT_SIZE_SP);
+  }
+  return clamp(size ?? 0, MIN_FONT_SIZE_SP, MAX_INFERRED_FONT_SIZE_SP) * fontScale;
+}
