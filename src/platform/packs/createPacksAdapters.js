@@ -1,3 +1,11 @@
+import { createDownloader } from './createDownloader.js';
+import { createFileSystem } from './createFileSystem.js';
+import { createZipReader } from './createZipReader.js';
+
 export function createPacksAdapters() {
-  return {};
+  return {
+    fileSystem: createFileSystem(),
+    downloader: createDownloader(),
+    zipReader: createZipReader(),
+  };
 }
