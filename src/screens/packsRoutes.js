@@ -1,1 +1,3 @@
-export const packsRoutes = {};
+import { PacksScreen } from './PacksScreen.js';
+
+export const packsRoutes = { Packs: PacksScreen };
