@@ -1,4 +1,4 @@
-import { getScript } from '../text/scripts.js';
+import { canUseScript } from '../text/scripts.js';
 import { addScore, normalizeScores } from './scoreLanguages.js';
 
 // Evidence, in characters, that a language has without appearing in any other block.
@@ -7,10 +7,6 @@ const BASE_EVIDENCE = 1;
 const MIN_EVIDENCE_SHARE = 0.01;
 // The text length at which the model's score is as likely to be noise as signal.
 const UNRELIABLE_LENGTH = 6;
-
-function canUseScript(code, script) {
-  return getScript(code) === script || (script === 'Hani' && code === 'ja');
-}
 
 /**
  * Rescores each of `blocks` (results of scoreLanguages) with the languages of the other blocks as

@@ -1,5 +1,7 @@
 // On-device language detection. `preferredCodes` (recent languages, installed packs) act as priors.
 import { AppError } from '../../../utils/AppError.js';
+import { findCommonPhraseLanguages } from '../commonPhrases.js';
+import { canUseScript, findScriptRuns, getScript } from '../text/scripts.js';
 import { applyScreenContext } from './applyScreenContext.js';
 import { createFastTextClassifier } from './createFastTextClassifier.js';
 import { createLanguageScorer } from './scoreLanguages.js';
@@ -9,7 +11,10 @@ export const MIN_CONFIDENCE = 0.5;
 
 // Overriding the user's explicit source language needs far more certainty.
 const TARGET_MATCH_CONFIDENCE = 0.9;
+// Shorter text, such as "Important", is often spelled alike in both languages.
+const MIN_TARGET_MATCH_LENGTH = 15;
 const MAX_SOURCE_SCORE = 0.02;
+const MAX_PHRASE_SOURCE_SCORE = 0.1;
 const CANDIDATE_COUNT = 3;
 
 function createDetection(scores) {
@@ -22,6 +27,24 @@ function createDetection(scores) {
     confidence,
     candidates: ranking.slice(0, CANDIDATE_COUNT).map(([code]) => code),
   };
+}
+
+function isClearlyTarget(text, { scores, script, length }, { sourceLang, targetLang }) {
+  const phraseCodes = findCommonPhraseLanguages(text);
+  if (phraseCodes.includes(sourceLang)) return false;
+  if (phraseCodes.includes(targetLang)) return !(scores.get(sourceLang) > MAX_PHRASE_SOURCE_SCORE);
+  const sourceScript = getScript(sourceLang);
+  if (!canUseScript(sourceLang, script)) {
+    const hasSourceLetters =
+      sourceScript !== 'Latn' &&
+      findScriptRuns(text).some((run) => canUseScript(sourceLang, run.script));
+    return !hasSourceLetters && scores.get(targetLang) >= MIN_CONFIDENCE;
+  }
+  return (
+    length >= MIN_TARGET_MATCH_LENGTH &&
+    scores.get(targetLang) >= TARGET_MATCH_CONFIDENCE &&
+    !(scores.get(sourceLang) > MAX_SOURCE_SCORE)
+  );
 }
 
 /** `readModel()` resolves the bytes of fastText's lid.176.ftz. It is called on first use. */
@@ -60,13 +83,10 @@ export function createLanguageDetector({ readModel }) {
   /** Resolves, for each of `texts`, whether it is clearly in `targetLang` and not in `sourceLang`. */
   async function matchTargetLanguage(texts, { sourceLang, targetLang }) {
     const scoreLanguages = await loadScorer();
-    return texts.map((text) => {
-      const { scores } = scoreLanguages(text, [sourceLang, targetLang]);
-      return (
-        scores.get(targetLang) >= TARGET_MATCH_CONFIDENCE &&
-        !(scores.get(sourceLang) > MAX_SOURCE_SCORE)
-      );
-    });
+    const preferredCodes = [sourceLang, targetLang];
+    return texts.map((text) =>
+      isClearlyTarget(text, scoreLanguages(text, preferredCodes), { sourceLang, targetLang }),
+    );
   }
 
   return { detectLanguage, detectBlockLanguages, matchTargetLanguage, preloadModel: loadScorer };

@@ -2,38 +2,48 @@
 import { LANGUAGES, resolveLanguageCode } from '../../../data/languages.js';
 import { findCommonPhraseLanguages } from '../commonPhrases.js';
 import { CHINESE_SCRIPT_CODES, classifyChineseScript } from '../text/chineseScript.js';
-import { convertToLowercase } from '../text/letterCase.js';
+import { convertToLowercase, hasUppercase } from '../text/letterCase.js';
 import { measureTextLength } from '../text/measureTextLength.js';
 import { normalizeText } from '../text/normalizeText.js';
 import { removeProtectedSpans } from '../text/protectedSpans.js';
 import { findScriptRuns, getScript, hasNonLatinLetters } from '../text/scripts.js';
+import { createOrthographyCheck } from './orthography.js';
 
 // More text than this no longer changes the answer.
 const MAX_SAMPLE_LENGTH = 300;
 // Latin names are common in the text of other scripts, and the reverse is rare.
-const NON_LATIN_WEIGHT = 2;
+const LATIN_WORD_WEIGHT = 0.5;
+const LATIN_NAME_WEIGHT = 0.15;
+// Han characters are Japanese or Korean when accompanied by at least this much kana or Hangul.
+const MIN_PHONETIC_SHARE = 0.08;
 const COMMON_PHRASE_WEIGHT = 4;
 const PREFERRED_WEIGHT = 4;
 // The model's own prior reflects Wikipedia and Tatoeba, where Esperanto outweighs Indonesian.
-const WIDELY_USED_WEIGHT = 5;
+const WIDELY_USED_WEIGHT = 3;
 // In order of precedence for a phrase that several languages share.
 const WIDELY_USED_CODES =
   'en zh-Hans zh-Hant es fr de pt it ru ja ar hi id tr vi ko pl nl uk ro fa ur sv cs'.split(' ');
 
 // Labels of regional varieties, and of the macrolanguages that the app lists under one member.
 const LABEL_ALIASES = { arz: 'ar', sh: 'hr', wuu: 'zh' };
+// Full-width and mathematical letters.
+const STYLED_LETTERS = /[\uff21-\uff5a]+|(?:\ud835[\udc00-\udfff])+/g;
 const PUNCTUATION = /["“”„«»()[\]*_|•·]+/g;
 
 function findDominantScript(text) {
   if (!hasNonLatinLetters(text)) return { script: 'Latn', sample: text };
   const runs = findScriptRuns(text);
-  const hasScript = (script) => runs.some((run) => run.script === script);
-  const hanScript = ['Jpan', 'Kore'].find(hasScript) ?? 'Hani';
+  const countLetters = (script) =>
+    runs.reduce((sum, run) => sum + (run.script === script ? run.end - run.start : 0), 0);
+  const minLetterCount = countLetters('Hani') * MIN_PHONETIC_SHARE;
+  const hanScript =
+    ['Jpan', 'Kore'].find((script) => countLetters(script) > minLetterCount) ?? 'Hani';
   const lengths = new Map([['Latn', 0]]);
   for (const { script: runScript, start, end } of runs) {
     const script = runScript === 'Hani' ? hanScript : runScript;
+    const latinWeight = hasUppercase(text[start]) ? LATIN_NAME_WEIGHT : LATIN_WORD_WEIGHT;
     const length =
-      measureTextLength(text.slice(start, end)) * (script === 'Latn' ? 1 : NON_LATIN_WEIGHT);
+      measureTextLength(text.slice(start, end)) * (script === 'Latn' ? latinWeight : 1);
     lengths.set(script, (lengths.get(script) ?? 0) + length);
   }
   const [script] = [...lengths].reduce((best, entry) => (entry[1] > best[1] ? entry : best));
@@ -72,6 +82,7 @@ export function createLanguageScorer(classifier) {
     const preferredChinese = preferredCodes.find((code) => CHINESE_SCRIPT_CODES.includes(code));
     const chineseCode = script === 'Hani' && classifyChineseScript(sample, preferredChinese);
     const modelInput = convertToLowercase(sample).replace(PUNCTUATION, ' ').replace(/’/g, "'");
+    const checkOrthography = createOrthographyCheck(sample, script);
     const scores = new Map();
     for (const { label, probability } of classifier.predictLabels(modelInput)) {
       const language = languagesByLabel.get(label);
@@ -79,13 +90,16 @@ export function createLanguageScorer(classifier) {
       if (language?.script !== script && !(chineseCode && label === 'ja')) continue;
       const code = language.code === 'zh-Hans' ? chineseCode : language.code;
       const weight = language.weight * (preferredCodes.includes(code) ? PREFERRED_WEIGHT : 1);
-      addScore(scores, code, probability * weight);
+      addScore(scores, code, probability * weight * checkOrthography(code));
     }
     return normalizeScores(scores);
   }
 
   return function scoreLanguages(text, preferredCodes) {
-    const prose = removeProtectedSpans(normalizeText(text)).trim().slice(0, MAX_SAMPLE_LENGTH);
+    const prose = removeProtectedSpans(normalizeText(text))
+      .replace(STYLED_LETTERS, (letters) => letters.normalize('NFKC'))
+      .trim()
+      .slice(0, MAX_SAMPLE_LENGTH);
     const { script, sample } = findDominantScript(prose);
     const length = measureTextLength(sample);
     const scriptCodes = codesByScript.get(script);

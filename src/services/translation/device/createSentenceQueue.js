@@ -7,7 +7,8 @@ import { translateSentence } from './translateSentence.js';
  * batches of similar length, shortest first.
  */
 export function createSentenceQueue({ sourceLang, targetLang }) {
-  const newSentences = [];
+  // Sentences that have not started, each with the callbacks of all its occurrences.
+  const newSentences = new Map();
   // Sorted longest first, so that a batch is removed from the end.
   const rows = [];
   let isSorted = true;
@@ -15,7 +16,7 @@ export function createSentenceQueue({ sourceLang, targetLang }) {
   function advanceTask(task, model) {
     const { done, value } = task.generator.next(task.outputs);
     if (done) {
-      task.onTranslated(value);
+      task.callbacks.forEach((onTranslated) => onTranslated(value));
       return;
     }
     task.outputs = new Array(value.length);
@@ -32,19 +33,21 @@ export function createSentenceQueue({ sourceLang, targetLang }) {
   }
 
   return {
-    hasWork: () => newSentences.length > 0 || rows.length > 0,
+    hasWork: () => newSentences.size > 0 || rows.length > 0,
 
     /** `onTranslated` receives the translation, or null when the model produced no valid one. */
     addSentence(text, onTranslated) {
-      newSentences.push({ text, onTranslated });
+      if (!newSentences.has(text)) newSentences.set(text, []);
+      newSentences.get(text).push(onTranslated);
     },
 
     async runNextBatch(model) {
       const findUnknownSpans = (text) => model.findUnknownSpans(text);
-      for (const { text, onTranslated } of newSentences.splice(0)) {
+      for (const [text, callbacks] of newSentences) {
         const generator = translateSentence(text, { sourceLang, targetLang, findUnknownSpans });
-        advanceTask({ generator, onTranslated }, model);
+        advanceTask({ generator, callbacks }, model);
       }
+      newSentences.clear();
       if (rows.length === 0) return;
 
       const batch = takeBatch();

@@ -4,6 +4,7 @@
 //   code      identifiers: booking codes, versions, phone numbers, dates
 //   number    a quantity, whose separators may be localized but whose digits may not change
 // Every pattern is anchored at a token start or bounded, so matching is linear in the text length.
+import { normalizeText } from './normalizeText.js';
 
 // Latin, Greek and Cyrillic. Scripts without spaces are left out, because prose follows directly.
 const NAME = String.raw`\w\u00c0-\u00d6\u00d8-\u00f6\u00f8-\u024f\u0370-\u04ff\u1e00-\u1eff`;
@@ -137,5 +138,5 @@ export function hasUnmaskedWords(maskedText) {
 
 /** False for text that consists of times, prices, addresses, codes, emoji and punctuation. */
 export function hasTranslatableText(text) {
-  return hasUnmaskedWords(findProtectedSpans(text).maskedText);
+  return hasUnmaskedWords(findProtectedSpans(normalizeText(text)).maskedText);
 }

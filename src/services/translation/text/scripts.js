@@ -44,6 +44,10 @@ export function getScript(languageCode) {
   return getLanguage(languageCode).script.replace(/Han[st]/, 'Hani');
 }
 
+export function canUseScript(languageCode, script) {
+  return getScript(languageCode) === script || (script === 'Hani' && languageCode === 'ja');
+}
+
 export function hasNonLatinLetters(text) {
   return NON_LATIN_LETTER.test(text);
 }
@@ -60,11 +64,7 @@ export function findScriptRuns(text) {
 /** The runs that a model for `languageCode` cannot read. Every model knows Latin letters. */
 export function findForeignScriptRuns(text, languageCode) {
   if (!hasNonLatinLetters(text)) return [];
-  const ownScript = getScript(languageCode);
-  const knownScripts = [
-    'Latn',
-    ownScript,
-    ...(['Jpan', 'Kore'].includes(ownScript) ? ['Hani'] : []),
-  ];
-  return findScriptRuns(text).filter(({ script }) => !knownScripts.includes(script));
+  return findScriptRuns(text).filter(
+    ({ script }) => script !== 'Latn' && !canUseScript(languageCode, script),
+  );
 }

@@ -3,7 +3,7 @@ import { measureTextLength } from './measureTextLength.js';
 
 const WORD_SEPARATORS = /[\s,.;:!?…"“”«»()/、。，！？¿¡]+/;
 const MAX_REPEATED_WORDS = 8;
-const MAX_DOUBLED_INPUT_LENGTH = 30;
+const SHORT_LABEL = /^[^\s\d,、，]{1,20}(?: [^\s\d,]{1,20})?$/;
 const MAX_LENGTH_RATIO = 2.5;
 const MIN_LENGTH_RATIO = 0.5;
 // Short texts vary more in length than the ratios allow.
@@ -12,7 +12,7 @@ const LENGTH_TOLERANCE = 14;
 const CHARACTER_LOOP = /([^\s\d.]{1,12}?)\1{3}/;
 const DOUBLED_HAN_WORD = /^([\u3400-\u9fff]{2,})\1+([。！？]?)$/;
 
-export function splitWords(text) {
+function splitWords(text) {
   return text.split(WORD_SEPARATORS).filter((word) => word && word !== '-');
 }
 
@@ -46,9 +46,9 @@ export function findRepeatedPhrase(text) {
   return null;
 }
 
-/** Repairs the doubling that a one-word input provokes: "Danke" to "Thanks, thanks". */
+/** Repairs the doubling that a one- or two-word input provokes: "Danke" to "Thanks, thanks". */
 export function removeDoubling(output, input) {
-  if (input.length > MAX_DOUBLED_INPUT_LENGTH || findRepeatedPhrase(input)) return output;
+  if (!SHORT_LABEL.test(input) || findRepeatedPhrase(input)) return output;
   const phrase = findRepeatedPhrase(output)?.phrase;
   return phrase
     ? phrase + /(?: ?[.!?。！？])?$/.exec(output)[0]
