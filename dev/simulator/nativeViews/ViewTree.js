@@ -20,6 +20,17 @@ function getNodeStyle(node) {
   };
 }
 
+function AccentedText({ node: { text, accentIndex, accentColor } }) {
+  if (!text[accentIndex]) return text;
+  return (
+    <>
+      {text.slice(0, accentIndex)}
+      <span style={{ color: accentColor }}>{text[accentIndex]}</span>
+      {text.slice(accentIndex + 1)}
+    </>
+  );
+}
+
 function NodeContent({ node, onAction }) {
   if (node.type === 'icon') {
     return <Ionicons aria-hidden name={node.icon} size={node.size} color={node.color} />;
@@ -31,7 +42,7 @@ function NodeContent({ node, onAction }) {
         dir={node.isRightToLeft ? 'rtl' : 'ltr'}
         style={{ WebkitLineClamp: node.maxLines }}
       >
-        {node.text}
+        <AccentedText node={node} />
       </span>
     );
   }

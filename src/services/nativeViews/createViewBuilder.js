@@ -4,7 +4,7 @@
 // Types: row, column, scroll, text, icon. Every node accepts width, height, minWidth, minHeight,
 // weight, paddingHorizontal, paddingVertical, gap, radius (all in dp), isCentered, backgroundColor,
 // borderColor, label, isSelected, isDisabled, isLive, key and action. A press returns the node's
-// action as a JSON string.
+// action as a JSON string. A text node draws its character at accentIndex in accentColor.
 import { isRightToLeft } from '../../data/languages.js';
 import { COLOR_SCHEMES, MIN_TOUCH_SIZE, RADIUS, SPACING, TYPOGRAPHY } from '../../design/tokens.js';
 
