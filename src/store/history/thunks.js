@@ -1,3 +1,9 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import { createDateFormatters } from '../../i18n/createDateFormatters.js';
+import { formatLanguagePair } from '../../i18n/languageNames.js';
+import { getDayKey } from '../../services/history/dayGroups.js';
+import { buildCsvExport, buildTextExport } from '../../services/history/exportHistory.js';
+
 /** Resolves the stored Translation, which is the existing one for a duplicate of the last item. */
 export const saveTranslation =
   (translation) =>
@@ -8,3 +14,24 @@ export const setTranslationStarred =
   ({ id, starred }) =>
   (_dispatch, _getState, { history }) =>
     history.setTranslationStarred({ id, starred });
+
+/** Opens the share sheet with the translations that match `filter`. `format` is csv or text. */
+export const exportHistory =
+  ({ format, filter }) =>
+  async (_dispatch, _getState, { device, history, i18n, sharing }) => {
+    const baseName = `tapglot-history-${getDayKey(Date.now())}`;
+    if (format === 'csv') {
+      const contents = await buildCsvExport({ history, filter });
+      return sharing.shareFile({ fileName: `${baseName}.csv`, mimeType: 'text/csv', contents });
+    }
+    const { formatDate } = createDateFormatters({
+      language: i18n.language,
+      localeTags: device.getLocaleTags(),
+    });
+    const formatCodes = weakMapMemoize((sourceLang, targetLang) =>
+      formatLanguagePair({ sourceLang, targetLang }, i18n.t),
+    );
+    const formatPair = ({ sourceLang, targetLang }) => formatCodes(sourceLang, targetLang);
+    const text = await buildTextExport({ history, filter, formatDate, formatPair });
+    return sharing.shareText(text, `${baseName}.txt`);
+  };

@@ -1,0 +1,27 @@
+/** Returns the local calendar day of `time` as YYYY-MM-DD. */
+export function getDayKey(time) {
+  const date = new Date(time);
+  return [date.getFullYear(), date.getMonth() + 1, date.getDate()]
+    .map((part) => String(part).padStart(2, '0'))
+    .join('-');
+}
+
+/** Returns `today`, `yesterday` or null. */
+export function getRelativeDay(time, currentTime) {
+  // A day is not always 24 hours long, so the calendar does the subtraction.
+  const yesterday = new Date(currentTime);
+  yesterday.setDate(yesterday.getDate() - 1);
+  const relativeDays = { [getDayKey(currentTime)]: 'today', [getDayKey(yesterday)]: 'yesterday' };
+  return relativeDays[getDayKey(time)] ?? null;
+}
+
+/** Splits `translations`, sorted by time, into one `{ key, data }` section per local day. */
+export function groupByDay(translations) {
+  const sections = [];
+  for (const translation of translations) {
+    const key = getDayKey(translation.createdAt);
+    if (sections.at(-1)?.key !== key) sections.push({ key, data: [] });
+    sections.at(-1).data.push(translation);
+  }
+  return sections;
+}
