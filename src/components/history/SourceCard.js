@@ -24,6 +24,7 @@ export function SourceCard({ translation: { sourceText, sourceLang } }) {
             text={sourceText}
             languageCode={sourceLang}
             label={t('history:detail.speakOriginal')}
+            tooltipSide="left"
           />
         )}
         <CopyButton text={sourceText} label={t('history:detail.copyOriginal')} />

@@ -7,7 +7,7 @@ export function createHistoryAdapters() {
     sqlite: createSqliteAdapter(),
     shareSheet: {
       shareText: (message) => Share.share({ message }),
-      shareFile: ({ path, mimeType }) => shareAsync(`file://${encodeURI(path)}`, { mimeType }),
+      shareFile: ({ path, mimeType }) => shareAsync(path, { mimeType }),
     },
   };
 }

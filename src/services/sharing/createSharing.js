@@ -10,7 +10,7 @@ export function createSharing({ shareSheet, fileSystem, createId }) {
 
   async function deleteExpiredFiles() {
     try {
-      for (const name of await fileSystem.listDirectory(getExportsPath())) {
+      for (const { name } of await fileSystem.listDirectory(getExportsPath())) {
         const ageMs = Math.abs(Date.now() - Number.parseInt(name, 10));
         if (ageMs >= FILE_RETENTION_MS) await fileSystem.deletePath(`${getExportsPath()}/${name}`);
       }
