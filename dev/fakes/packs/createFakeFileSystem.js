@@ -41,6 +41,7 @@ export function createFakeFileSystem(database) {
 
   return {
     documentDirectory: DOCUMENT_DIRECTORY,
+    cacheDirectory: '/cache',
     readChunks,
     readBytes,
     readText: async (path) => new TextDecoder().decode(await readBytes(path)),

@@ -12,14 +12,18 @@ export function limitFreeSpace({ simulator, fileSystem }) {
     const { capacityBytes = DEFAULT_FREE_SPACE_BYTES } = simulator.controls.getState();
     return Math.max(0, capacityBytes - (await fileSystem.getUsedBytes()));
   }
-  return {
-    ...fileSystem,
-    getFreeBytes,
-    async appendBytes(path, bytes) {
-      if (bytes.length > (await getFreeBytes())) {
-        throw new Error('write failed: ENOSPC (No space left on device)');
-      }
-      await fileSystem.appendBytes(path, bytes);
-    },
-  };
+
+  async function appendBytes(path, bytes) {
+    if (bytes.length > (await getFreeBytes())) {
+      throw new Error('write failed: ENOSPC (No space left on device)');
+    }
+    await fileSystem.appendBytes(path, bytes);
+  }
+
+  async function writeText(path, text) {
+    await fileSystem.deletePath(path);
+    await appendBytes(path, new TextEncoder().encode(text));
+  }
+
+  return { ...fileSystem, getFreeBytes, appendBytes, writeText };
 }

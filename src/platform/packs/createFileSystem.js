@@ -5,6 +5,8 @@ import { getInfoAsync } from 'expo-file-system/legacy';
 export function createFileSystem() {
   return {
     documentDirectory: Paths.document.uri.replace(/\/$/, ''),
+    cacheDirectory: Paths.cache.uri.replace(/\/$/, ''),
+    writeText: async (path, text) => new File(path).write(text),
     readText: async (path) => new File(path).text(),
     readBytes: async (path) => new File(path).bytes(),
     getFreeBytes: async () => Paths.availableDiskSpace,
