@@ -1,6 +1,23 @@
 // CommonJS, because `require` is lazy, synchronous and needs no network in Metro, Jest and Node.
 exports.TEXT_LOADERS = {
+  ar: () => require('./ar.json'),
+  de: () => require('./de.json'),
   en: () => require('./en.json'),
   es: () => require('./es.json'),
   fr: () => require('./fr.json'),
+  hi: () => require('./hi.json'),
+  id: () => require('./id.json'),
+  it: () => require('./it.json'),
+  ja: () => require('./ja.json'),
+  ko: () => require('./ko.json'),
+  nl: () => require('./nl.json'),
+  pl: () => require('./pl.json'),
+  pt: () => require('./pt.json'),
+  ru: () => require('./ru.json'),
+  th: () => require('./th.json'),
+  tr: () => require('./tr.json'),
+  uk: () => require('./uk.json'),
+  vi: () => require('./vi.json'),
+  'zh-Hans': () => require('./zh-Hans.json'),
+  'zh-Hant': () => require('./zh-Hant.json'),
 };
