@@ -7,6 +7,7 @@ const GROUP_SEPARATORS = /(?<=\d)[ .,'’٬](?=\d{3}(?!\d))/g;
 // Chinese, Japanese and Korean count in ten-thousands and number their months.
 const MYRIAD_UNIT = /\d ?[千万萬億亿兆천만억조]/;
 const NUMBERED_MONTHS = /(?<!\d)(?:1[0-2]|0?[1-9]) ?[月월]/g;
+const CODE_DIGITS = /\b[a-z]\d+/gi;
 const ENGLISH_MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 
 function convertToAsciiDigits(text) {
@@ -57,9 +58,11 @@ export function containsNumbers(translation, sourceText) {
 
 /** True when `translation` repeats a number, or has more new ones than words could have become. */
 export function hasSurplusNumbers(translation, sourceText) {
-  const target = convertToAsciiDigits(translation).replace(NUMBERED_MONTHS, ' ');
+  const target = convertToAsciiDigits(translation)
+    .replace(NUMBERED_MONTHS, ' ')
+    .replace(CODE_DIGITS, ' ');
   if (!/\d/.test(target)) return false;
-  const expected = listNumbers(convertToAsciiDigits(sourceText));
+  const expected = listNumbers(convertToAsciiDigits(sourceText).replace(CODE_DIGITS, ' '));
   const actual = listNumbers(target);
   return (
     expected.some((value) => countValue(actual, value) > countValue(expected, value)) ||

@@ -54,7 +54,7 @@ function splitAtSpans(text, spans) {
 function shortenRepeatedCharacters(text) {
   const spacedText = text.replace(/ {2,}/g, ' ');
   if (!/(.)\1{3}/.test(spacedText)) return spacedText;
-  return spacedText.replace(/(\p{L})\1{3,}(?!\p{L})/gu, '$1').replace(/(\p{L})\1{3,}/gu, '$1$1');
+  return spacedText.replace(/(\p{Ll})\1{3,}(?!\p{L})/gu, '$1').replace(/(\p{Ll})\1{3,}/gu, '$1$1');
 }
 
 /** Widens a span to whole words, since half of a name such as "Łódź" cannot be translated. */

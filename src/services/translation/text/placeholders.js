@@ -1,7 +1,8 @@
 // Replaces protected spans with placeholders that a model tends to copy: a letter and a number for
 // a name-like span, and a two-digit number for a quantity, which keeps the grammar around it.
 // Models also drop, repeat and rewrite placeholders, so restoring verifies each one.
-import { joinPieces } from './pieces.js';
+import { isProse, joinPieces } from './pieces.js';
+import { MAX_VISIBLE_SPAN_LENGTH } from './protectedSpans.js';
 
 const ALWAYS_MASKED_KINDS = ['verbatim', 'symbol'];
 const PLACEHOLDER_LETTERS = ['X', 'Z', 'Q', 'K', 'W', 'Y'];
@@ -38,7 +39,9 @@ function getPadding(neighbor, delimiters) {
  */
 export function insertPlaceholders(pieces, lostPieces) {
   const isMasked = (piece) =>
-    ALWAYS_MASKED_KINDS.includes(piece.kind) || lostPieces?.includes(piece);
+    ALWAYS_MASKED_KINDS.includes(piece.kind) ||
+    (!isProse(piece) && piece.text.length > MAX_VISIBLE_SPAN_LENGTH) ||
+    lostPieces?.includes(piece);
   const visibleText = joinPieces(pieces.filter((piece) => !isMasked(piece)));
   if (!pieces.some(isMasked)) return { input: visibleText, placeholders: [] };
 

@@ -1,6 +1,6 @@
 // Finds the parts of a text that translation must not change. A span is `{ start, end, kind }`:
 //   symbol    emoji, pictographs, emoticons, laughter and runs of punctuation
-//   verbatim  addresses, handles, markup and file names
+//   verbatim  addresses, handles, markup, file names and formulas
 //   code      identifiers: booking codes, versions, phone numbers, dates
 //   number    a quantity, whose separators may be localized but whose digits may not change
 // Every pattern is anchored at a token start or bounded, so matching is linear in the text length.
@@ -57,6 +57,12 @@ const SPAN_RULES = [
     trigger: /[©®\u203c-\u2bff\u3030-\u303d\u3200-\u33ff\ud800-\uf8ff\ufffd]|[:;=<^]\S/,
     source: SYMBOL_PATTERNS.join('|'),
   },
+  // Tokenizers flatten superscripts and fractions, which turns 10² into 102.
+  {
+    kind: 'verbatim',
+    trigger: /[²³¹¼-¾\u2070-\u2089\u2150-\u215e\u2460-\u2473]/,
+    source: String.raw`(?:(?<![${NAME}])(?:\d{1,20}|[a-zA-Z]{1,3}))?(?:[\p{No}⁺⁻]+[A-Z]{0,2}(?![${NAME}]))+`,
+  },
   // A model continues a repetition forever.
   {
     kind: 'symbol',
@@ -93,6 +99,9 @@ const SPAN_RULES = [
       String.raw`(?: ?[ap]\.m\.|(?: ?pm|am| am(?! [A-Z\d])| ?[AP]M|h|st|nd|rd|th|er?|ème)(?![${NAME}]))?`,
   },
 ].map(({ source, ...rule }) => ({ ...rule, pattern: new RegExp(source, 'gu') }));
+
+/** A longer code or number is always masked: a model would not copy it. */
+export const MAX_VISIBLE_SPAN_LENGTH = 24;
 
 // Control characters, which normalizeText removes from real text.
 export const SYMBOL_FILLER = '\x01';

@@ -6,6 +6,7 @@ import { measureTextLength } from './measureTextLength.js';
 import {
   findProtectedSpans,
   hasUnmaskedWords,
+  MAX_VISIBLE_SPAN_LENGTH,
   SPAN_FILLER,
   SYMBOL_FILLER,
 } from './protectedSpans.js';
@@ -20,6 +21,7 @@ const BOUNDARY_CANDIDATES =
 const LEADING_MARKERS =
   /^(?:[\s\x01•·‣◦]|[-–—]+(?!\x02)|(?:[*+>#]+|\[[ xX]\]|\x02{1,2}[.)]|[a-z]\))(?= ))+/;
 const TRAILING_MARKERS = ` \n\t·•|${SYMBOL_FILLER}`;
+const MASKED_SPANS = new RegExp(`[\x01\x02]{${MAX_VISIBLE_SPAN_LENGTH + 1},}`, 'g');
 const QUOTATION_MARKS = /["“”„«»「」]/g;
 const ABBREVIATIONS = new Set(
   `mr mrs ms dr prof st jr sr vs etc inc ltd corp co gen gov sen rep rev lt col sgt capt mt ave approx
@@ -88,7 +90,7 @@ function splitLongRange(maskedText, range, maxLength) {
   if (!hasUnmaskedWords(sentence)) return [];
   const isShort =
     sentence.length * 3 <= maxLength ||
-    measureTextLength(sentence.replace(/[\x01\x02]{12,}/g, SPAN_FILLER)) <= maxLength;
+    measureTextLength(sentence.replace(MASKED_SPANS, SPAN_FILLER)) <= maxLength;
   if (isShort) return [{ start, end }];
 
   const clauseIndex = findClauseBoundary(sentence);

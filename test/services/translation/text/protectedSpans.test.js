@@ -17,6 +17,7 @@ test.each([
   ['Seat 14C on LH1234, v2.3.1, ref XKQZPT', ['14C', 'LH1234', 'v2.3.1', 'XKQZPT']],
   ['Call +1 (555) 010-9988 by 12/03/2027', ['+1 (555) 010-9988', '12/03/2027']],
   ['A 28-year-old came 3rd at 5 pm with 1 200,50 points', ['28', '3rd', '5 pm', '1 200,50']],
+  ['H₂O covers 10⁶ m²', ['H₂O', '10⁶', 'm²']],
   ['Either and/or works, e.g. if a < b.Then stop', []],
 ])('finds the spans of %j', (text, expectedTexts) => {
   expect(findProtectedSpans(text).spans.map(({ start, end }) => text.slice(start, end))).toEqual(
