@@ -1,6 +1,8 @@
 // Groups horizontal OCR lines into paragraphs. Distances are in multiples of the font size.
 import { indexItems } from './createSpatialIndex.js';
+import { estimateTextWidth } from './estimateTextWidth.js';
 import {
+  clamp,
   getCenterX,
   getCenterY,
   getHeight,
@@ -22,22 +24,20 @@ const MIN_FULL_LINE_SHARE = 0.8;
 
 const KANA_ONLY = /^[\u3041-\u30ff\s]+$/;
 const KANJI = /[\u3005\u3400-\u9fff]/;
-const FULL_HEIGHT_CHARACTER = /[\u0900-\u097f\u3041-\ud7af]/;
+const FULL_HEIGHT_CHARACTER = /[gjpqy\u0900-\u097f\u3041-\ud7af]/;
 const LOWERCASE_START = /^\p{Ll}/u;
 const CAPITALIZED_START = /^\p{Lu}.*\p{Ll}/u;
 const LIST_MARKER = /^(?:[•·・*–-]|\d{1,2}[.)] )/;
 const FINAL_PUNCTUATION = /[.!?…。！？、，]["”»」]?$/;
 
-/** Derives the font size from the height of the ink, which depends on the letters in `text`. */
+/**
+ * A line's length gives its font size more steadily than its height, which varies with descenders,
+ * tilt and furigana. The height only limits the result, for condensed and letter-spaced type.
+ */
 function estimateFontSize({ text, bounds }) {
-  if (FULL_HEIGHT_CHARACTER.test(text)) return getHeight(bounds) / 0.95;
-  const ascent = /[À-ÖÙ-Ý]/.test(text)
-    ? 0.92
-    : /[^acegmnopqrsuvwxyz\s.,-]/.test(text)
-      ? 0.75
-      : 0.53;
-  const descent = /[gjpqyçQ(),;¿¡]/.test(text) ? 0.22 : 0;
-  return getHeight(bounds) / (ascent + descent);
+  const height = getHeight(bounds);
+  const maxRatio = FULL_HEIGHT_CHARACTER.test(text) ? 1.1 : 1.4;
+  return clamp(getWidth(bounds) / estimateTextWidth(text), height * 0.6, height * maxRatio);
 }
 
 function isFurigana(cell, index) {
@@ -67,7 +67,8 @@ function isNextLine(upper, lower) {
   const isCjk = CJK_CHARACTER.test(upper.text);
   const fontSize = Math.max(upper.fontSize, lower.fontSize);
   const sizeRatio = fontSize / Math.min(upper.fontSize, lower.fontSize);
-  const pitch = (getCenterY(lower.bounds) - getCenterY(upper.bounds)) / fontSize;
+  const lineSize = Math.max(fontSize, getHeight(upper.bounds), getHeight(lower.bounds));
+  const pitch = (getCenterY(lower.bounds) - getCenterY(upper.bounds)) / lineSize;
   const edgeOffset = Math.min(
     Math.abs(upper.bounds.left - lower.bounds.left),
     Math.abs(upper.bounds.right - lower.bounds.right),
