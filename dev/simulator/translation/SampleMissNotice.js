@@ -2,8 +2,7 @@ import { useEffect, useState } from 'react';
 import { getLanguage, PIVOT_LANGUAGE } from '../../../src/data/languages.js';
 import { useServices } from '../../../src/hooks/useServices.js';
 import { findSampleMiss, translateSampleText } from '../../fakes/translation/sampleTable.js';
-import { ButtonControl } from '../controls.js';
-import './notice.css';
+import { SuggestionNotice } from './SuggestionNotice.js';
 
 const SCAN_DELAY_MS = 400;
 const SUGGESTED_SENTENCES = ['Where is the station?', 'The weather is nice today.'];
@@ -68,26 +67,16 @@ export function SampleMissNotice() {
   }
 
   return (
-    <section className="sample-miss" aria-label="Sample translations">
-      <p>
-        <b>Simulator:</b> sample packs and the fake server know a fixed set of sentences, and have
-        no {getLanguage(languageCode).name} for this one. A real pack translates any text. Try:
-      </p>
-      <div className="sim-buttons">
-        {SUGGESTED_SENTENCES.map((sentence) =>
-          translateSampleText(sentence, PIVOT_LANGUAGE, sourceLang),
-        ).map((sentence) => (
-          <ButtonControl key={sentence} label={sentence} onClick={() => enterSentence(sentence)} />
-        ))}
-      </div>
-      <button
-        type="button"
-        className="sample-miss-dismiss"
-        aria-label="Dismiss the notice"
-        onClick={() => setDismissedText(missText)}
-      >
-        ×
-      </button>
-    </section>
+    <SuggestionNotice
+      label="Sample translations"
+      suggestions={SUGGESTED_SENTENCES.map((text) =>
+        translateSampleText(text, PIVOT_LANGUAGE, sourceLang),
+      )}
+      onSelect={enterSentence}
+      onDismiss={() => setDismissedText(missText)}
+    >
+      sample packs and the fake server know a fixed set of sentences, and have no{' '}
+      {getLanguage(languageCode).name} for this one. A real pack translates any text. Try:
+    </SuggestionNotice>
   );
 }

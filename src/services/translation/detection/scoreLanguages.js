@@ -7,6 +7,7 @@ import { measureTextLength } from '../text/measureTextLength.js';
 import { normalizeText } from '../text/normalizeText.js';
 import { removeProtectedSpans } from '../text/protectedSpans.js';
 import { findScriptRuns, getScript, hasNonLatinLetters } from '../text/scripts.js';
+import { measureWordCoverage } from './everydayWords.js';
 import { createOrthographyCheck } from './orthography.js';
 
 // More text than this no longer changes the answer.
@@ -17,6 +18,11 @@ const LATIN_NAME_WEIGHT = 0.15;
 // Han characters are Japanese or Korean when accompanied by at least this much kana or Hangul.
 const MIN_PHONETIC_SHARE = 0.08;
 const COMMON_PHRASE_WEIGHT = 4;
+const EVERYDAY_WORD_WEIGHT = 15;
+// The score assumed for a language that lists the words but that the model ruled out.
+const EVERYDAY_WORD_FLOOR = 0.05;
+// Above this probability the model needs no second opinion.
+const DECISIVE_SCORE = 0.95;
 const PREFERRED_WEIGHT = 4;
 // The model's own prior reflects Wikipedia and Tatoeba, where Esperanto outweighs Indonesian.
 const WIDELY_USED_WEIGHT = 3;
@@ -83,14 +89,21 @@ export function createLanguageScorer(classifier) {
     const chineseCode = script === 'Hani' && classifyChineseScript(sample, preferredChinese);
     const modelInput = convertToLowercase(sample).replace(PUNCTUATION, ' ').replace(/’/g, "'");
     const checkOrthography = createOrthographyCheck(sample, script);
+    const getWeight = (code) =>
+      checkOrthography(code) * (preferredCodes.includes(code) ? PREFERRED_WEIGHT : 1);
     const scores = new Map();
     for (const { label, probability } of classifier.predictLabels(modelInput)) {
       const language = languagesByLabel.get(label);
       // Japanese labels and names are often written in Han characters alone.
       if (language?.script !== script && !(chineseCode && label === 'ja')) continue;
       const code = language.code === 'zh-Hans' ? chineseCode : language.code;
-      const weight = language.weight * (preferredCodes.includes(code) ? PREFERRED_WEIGHT : 1);
-      addScore(scores, code, probability * weight * checkOrthography(code));
+      addScore(scores, code, probability * language.weight * getWeight(code));
+    }
+    normalizeScores(scores);
+    if (script === 'Hani' || Math.max(...scores.values()) > DECISIVE_SCORE) return scores;
+    for (const { code, share } of measureWordCoverage(modelInput, script)) {
+      const score = Math.max(scores.get(code) ?? 0, EVERYDAY_WORD_FLOOR * getWeight(code));
+      if (share > 0) addScore(scores, code, score * EVERYDAY_WORD_WEIGHT * share ** 2);
     }
     return normalizeScores(scores);
   }
