@@ -1,0 +1,72 @@
+// Reads rendered DOM as Android's accessibility tree would report the equivalent views.
+import { offsetRect } from '../../../src/services/overlay/geometry.js';
+
+const CONTROL_SELECTOR = 'a, button, [role=button], [role=tab], [role=switch], [role=radio]';
+
+export const isTextNode = (node) => node.nodeType === Node.TEXT_NODE;
+export const isPasswordField = (element) => element.matches('input[type=password]');
+export const isRendered = (element) =>
+  element.checkVisibility({ visibilityProperty: true, opacityProperty: true });
+
+/** Returns the bounds of an element or range, relative to `origin`. */
+export function getBounds(target, origin) {
+  return offsetRect(target.getBoundingClientRect(), -origin.left, -origin.top);
+}
+
+function getTextBounds(node, origin) {
+  const range = document.createRange();
+  range.selectNodeContents(node);
+  return getBounds(range, origin);
+}
+
+function getClassName(element, isTextView) {
+  if (element.matches('[data-webview]')) return 'android.webkit.WebView';
+  if (element.matches('input, textarea')) return 'android.widget.EditText';
+  if (element.matches('canvas, img, svg')) return 'android.widget.ImageView';
+  if (element.matches('button')) return 'android.widget.Button';
+  return isTextView ? 'android.widget.TextView' : 'android.view.ViewGroup';
+}
+
+/** Returns the pre-order node list of the window whose root element is `root`. */
+export function readDomNodes(root, origin) {
+  const nodes = [];
+
+  function visitElement(element, parentIndex) {
+    const style = getComputedStyle(element);
+    // A covered navigation screen is detached on Android and only hidden from readers on the web.
+    if (isPasswordField(element) || element.ariaHidden === 'true' || style.display === 'none')
+      return;
+    const isInWebView = element.closest('[data-webview]') !== null;
+    const isEditable = element.matches('input, textarea');
+    const children = [...element.childNodes];
+    const isTextView =
+      !isInWebView && children.some((child) => isTextNode(child) && child.data.trim());
+    const fieldText = isEditable ? element.value || element.placeholder : '';
+    const nodeIndex = nodes.length;
+    nodes.push({
+      parentIndex,
+      className: getClassName(element, isTextView),
+      text: isTextView && !isEditable ? element.innerText : fieldText,
+      description: element.ariaLabel ?? '',
+      bounds: getBounds(element, origin),
+      isVisible: isRendered(element),
+      isScrollable: /auto|scroll/.test(style.overflow),
+      isClickable: element.matches(CONTROL_SELECTOR),
+      isEditable,
+      // Android reports the text size of native views only.
+      fontSize: isTextView || isEditable ? parseFloat(style.fontSize) : undefined,
+    });
+    if (isTextView || isEditable) return;
+    for (const child of children) {
+      if (child instanceof Element) visitElement(child, nodeIndex);
+      else if (isInWebView && isTextNode(child)) {
+        const bounds = getTextBounds(child, origin);
+        const className = 'android.widget.TextView';
+        nodes.push({ parentIndex: nodeIndex, className, text: child.data, bounds });
+      }
+    }
+  }
+
+  visitElement(root, -1);
+  return nodes;
+}
