@@ -7,6 +7,12 @@ const GROUP_SEPARATORS = /(?<=\d)[ .,'’٬](?=\d{3}(?!\d))/g;
 // Chinese, Japanese and Korean count in ten-thousands and number their months.
 const MYRIAD_UNIT = /\d ?[千万萬億亿兆천만억조]/;
 const NUMBERED_MONTHS = /(?<!\d)(?:1[0-2]|0?[1-9]) ?[月월]/g;
+// They also write a digit before a counter where English has a word or an article: 1枚, 2명.
+const COUNTED_DIGITS = /(?<![\d.,])[1-9](?=[\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af])/g;
+const ENGLISH_COUNTS =
+  'an?|one|another|once|first two|twice|second three|third four five six seven eight nine'
+    .split(' ')
+    .map((words) => new RegExp(`\\b(?:${words})\\b`));
 const CODE_DIGITS = /\b[a-z]\d+/gi;
 const ENGLISH_MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 
@@ -44,9 +50,11 @@ export function containsNumbers(translation, sourceText) {
   const asciiSource = convertToAsciiDigits(sourceText);
   if (!/\d/.test(asciiSource)) return true;
   const target = convertToAsciiDigits(translation).toLowerCase();
-  const source = asciiSource.replace(NUMBERED_MONTHS, (month) =>
-    target.includes(ENGLISH_MONTHS[parseInt(month, 10) - 1]) ? ' ' : month,
-  );
+  const source = asciiSource
+    .replace(NUMBERED_MONTHS, (month) =>
+      target.includes(ENGLISH_MONTHS[parseInt(month, 10) - 1]) ? ' ' : month,
+    )
+    .replace(COUNTED_DIGITS, (digit) => (ENGLISH_COUNTS[digit - 1].test(target) ? ' ' : digit));
 
   const isRescaled = MYRIAD_UNIT.test(source) || MYRIAD_UNIT.test(target);
   const [expected, actual] = [source, target].map(isRescaled ? listSignificantDigits : listNumbers);

@@ -54,7 +54,8 @@ export function insertPlaceholders(pieces, lostPieces) {
   const parts = mergeMaskedPieces(pieces, isMasked).map((group, index, groups) => {
     const { text, kind } = group;
     if (!group.isMasked) return text;
-    if (kind === 'number' && !/[a-z:]/i.test(text)) {
+    // A time or an ordinal is not a quantity, and 1 would wrongly get a plural.
+    if (kind === 'number' && !/[a-z:]|^1$/i.test(text)) {
       while (visibleText.includes(nextNumber)) nextNumber += 1;
       placeholders.push({
         text,

@@ -26,7 +26,7 @@ const QUOTATION_MARKS = /["“”„«»「」]/g;
 const ABBREVIATIONS = new Set(
   `mr mrs ms dr prof st jr sr vs etc inc ltd corp co gen gov sen rep rev lt col sgt capt mt ave approx
   dept fig vol jan feb apr aug sep sept oct nov dec mm mme mlle av bd env ex cf nr bzw ca usw ggf evtl
-  inkl zzgl vgl str hr fr mio mrd tel tél sra srta dra ud uds pág núm sig dott ecc dl dna ул им см
+  inkl zzgl vgl str hr fr mio mrd tel tél ee sra srta dra ud uds pág núm sig dott ecc dl dna ул им см
   руб тыс стр вул`.split(/\s+/),
 );
 
@@ -42,15 +42,20 @@ function isSentenceEndingStop(previousWords, nextText) {
       ORDINAL_DETERMINERS.test(previousWords.at(-2)) || ORDINAL_NOUNS.test(nextText);
     return !isOrdinal && hasUppercase(nextText[0]);
   }
-  // Initials, and abbreviations such as "e.g.".
-  if (/^\p{L}$|\./u.test(previousWord) || ABBREVIATIONS.has(previousWord.toLowerCase()))
+  // Initials, abbreviations such as "e.g.", and Thai, which has no sentence-ending stop.
+  if (
+    /^\p{L}\p{M}*$|\.|[\u0e01-\u0e2e]$/u.test(previousWord) ||
+    ABBREVIATIONS.has(previousWord.toLowerCase())
+  )
     return false;
   // Chat does not capitalize, so only a short word before lowercase counts as an abbreviation.
   return previousWord.length > 3 || !(hasLowercase(nextText[0]) || nextText[0] === SPAN_FILLER);
 }
 
 function isSentenceBoundary(maskedText, { 0: mark, index }) {
-  if (!/^[.!?…؟\x01:]/.test(mark)) return true;
+  // In Japanese, と after a quotation continues the sentence.
+  if (!/^[.!?…؟\x01:]/.test(mark))
+    return !(/[」』]$/.test(mark) && maskedText[index + mark.length] === 'と');
   const previousText = maskedText.slice(Math.max(0, index - CONTEXT_LENGTH), index).trim();
   const previousWords = previousText.split(/[\s("“«]+/);
   const followingText = maskedText.slice(index + mark.length, index + mark.length + CONTEXT_LENGTH);

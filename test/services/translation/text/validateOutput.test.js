@@ -27,6 +27,8 @@ test.each([
   ['3月14日', 'March 14', true],
   ['March 3', '3月3日', true],
   ['120万人', '1.2 million people', true],
+  ['切符を1枚', 'A ticket', true],
+  ['切符を2枚', 'A ticket', false],
   ['two rooms', '2 chambres', true],
   ['3.400.118 Tiere', '3,400,000 animals', false],
   ['12,50 euros', '12 50 euros', false],
