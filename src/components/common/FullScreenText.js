@@ -52,7 +52,12 @@ export function FullScreenText({ translation, onClose }) {
             label={t('rotateText')}
             onPress={() => setIsRotated(!isRotated)}
           />
-          <SpeakButton text={translatedText} languageCode={targetLang} variant="surface" />
+          <SpeakButton
+            text={translatedText}
+            languageCode={targetLang}
+            variant="surface"
+            tooltipSide="left"
+          />
         </View>
         <ScrollView
           tabIndex={0}
