@@ -13,10 +13,13 @@ export function getBounds(target, origin) {
   return offsetRect(target.getBoundingClientRect(), -origin.left, -origin.top);
 }
 
-function getTextBounds(node, origin) {
+function readTextMetrics(node, origin) {
   const range = document.createRange();
   range.selectNodeContents(node);
-  return getBounds(range, origin);
+  return {
+    textBounds: getBounds(range, origin),
+    textLineHeight: range.getClientRects()[0]?.height,
+  };
 }
 
 function getClassName(element, isTextView) {
@@ -53,16 +56,23 @@ export function readDomNodes(root, origin) {
       isScrollable: /auto|scroll/.test(style.overflow),
       isClickable: element.matches(CONTROL_SELECTOR),
       isEditable,
+      isHeading: element.matches('h1, h2, h3'),
       // Android reports the text size of native views only.
       fontSize: isTextView || isEditable ? parseFloat(style.fontSize) : undefined,
+      ...(isTextView && !isEditable && readTextMetrics(element, origin)),
     });
     if (isTextView || isEditable) return;
     for (const child of children) {
       if (child instanceof Element) visitElement(child, nodeIndex);
       else if (isInWebView && isTextNode(child)) {
-        const bounds = getTextBounds(child, origin);
-        const className = 'android.widget.TextView';
-        nodes.push({ parentIndex: nodeIndex, className, text: child.data, bounds });
+        const metrics = readTextMetrics(child, origin);
+        nodes.push({
+          parentIndex: nodeIndex,
+          className: 'android.widget.TextView',
+          text: child.data,
+          bounds: metrics.textBounds,
+          ...metrics,
+        });
       }
     }
   }

@@ -20,7 +20,7 @@ function findVisibleProblem(summary, { voiceConsentRequest, dismissedProblemCode
 /**
  * Returns everything that the native windows draw.
  *
- * @param input `{ i18n, themeName, idleOpacity, pair, recentCodes, readyCodes, isDeviceOnly }`, the
+ * @param input `{ i18n, themeName, opacity, pair, recentCodes, readyCodes, isDeviceOnly }`, the
  *   state of the open `session` (or null), and the panel's `controls`.
  */
 export function createBubbleViewModel(input) {
@@ -39,7 +39,7 @@ export function createBubbleViewModel(input) {
       icon: BUBBLE_ICONS[state],
       backgroundColor: state === 'error' ? colors.error : colors.primary,
       color: state === 'error' ? colors.onError : colors.onPrimary,
-      opacity: state === 'idle' ? input.idleOpacity : 1,
+      opacity: state === 'error' ? 1 : input.opacity,
       label: t(`bubble:states.${state}`),
       longPressLabel: t('bubble:actions.changeLanguages'),
       moveLabel: t('bubble:actions.move'),

@@ -13,6 +13,8 @@ const SCREENSHOT_ERROR_CODES = {
   failed: 'captureFailed',
 };
 
+const UNCHANGED = { status: 'skipped', reason: 'untranslatable' };
+
 function convertError(error, fallbackCode) {
   if (error instanceof AppError) return error;
   return new AppError(fallbackCode, `Screen translation failed with errorName=${error?.name}`);
@@ -21,6 +23,11 @@ function convertError(error, fallbackCode) {
 /** Detection is deterministic, so a block that it could not identify is not tried again. */
 function isPending(result) {
   return !result || (result.status === 'failed' && result.error.code !== 'lowConfidence');
+}
+
+/** A name that translates to itself keeps the app's own rendering. */
+function isUnchanged({ translatedText }, { text }) {
+  return translatedText?.toLowerCase() === text.toLowerCase();
 }
 
 /**
@@ -87,7 +94,10 @@ export function createScreenSession({ bubbleModule, translator, getRequest, onCh
     function applyResults(batch) {
       if (signal.aborted) return;
       const results = [...state.results];
-      for (const result of batch) results[blockIndexes[result.index]] = result;
+      for (const result of batch) {
+        const blockIndex = blockIndexes[result.index];
+        results[blockIndex] = isUnchanged(result, state.blocks[blockIndex]) ? UNCHANGED : result;
+      }
       updateState(signal, { results });
       enqueueLayout();
     }

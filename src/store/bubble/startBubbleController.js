@@ -16,7 +16,7 @@ const selectPair = (state) => selectLanguagePair(state, 'bubble');
 function selectViewInput(state) {
   return {
     themeName: selectThemeName(state),
-    idleOpacity: state.settings.bubbleOpacity,
+    opacity: state.settings.bubbleOpacity,
     pair: selectPair(state),
     recentCodes: state.settings.recentLanguages,
     readyCodes: selectReadyLanguageCodes(state),

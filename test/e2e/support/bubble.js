@@ -37,6 +37,7 @@ export function waitForBubbleResult(page) {
 
 /** Taps the idle bubble and waits until the whole screen has been handled. */
 export async function translateScreen(page) {
+  await expect(page.locator('#foreground-app canvas:not([data-ready])')).toHaveCount(0);
   await expect(getBubble(page)).toHaveAttribute('data-state', 'idle');
   await getBubble(page).click();
   await waitForBubbleResult(page);
