@@ -8,6 +8,9 @@ import { selectEngine } from './selectEngine.js';
 import { normalizeText } from './text/normalizeText.js';
 import { hasTranslatableText } from './text/protectedSpans.js';
 
+// On a screen this is an avatar's initial, an index or a size, and not a word.
+const LONE_LETTER = /^\s*[\p{Lu}\p{Ll}]\p{M}*\.?\s*$/u;
+
 function findConfidenceError({ confidence, candidates }) {
   if (confidence >= MIN_CONFIDENCE) return null;
   const message = `Detection confidence=${confidence.toFixed(2)} is below ${MIN_CONFIDENCE}`;
@@ -34,11 +37,6 @@ export function createTranslator({ engines, detector, packManager, getEnvironmen
     return selectEngine(request, { ...getEnvironment(), readyLanguageCodes });
   }
 
-  async function detectLanguage(text) {
-    await packManager.waitUntilReconciled();
-    return detector.detectLanguage(text, { preferredCodes: listPreferredCodes() });
-  }
-
   async function translateText({ text, signal, ...request }) {
     const lengthError = findLengthError(text);
     if (lengthError) throw lengthError;
@@ -53,7 +51,9 @@ export function createTranslator({ engines, detector, packManager, getEnvironmen
       return { ...source, sourceLang, translatedText: normalizeText(text), engine: 'device' };
     }
     if (isAuto) {
-      const detection = await detectLanguage(text);
+      const detection = await detector.detectLanguage(text, {
+        preferredCodes: listPreferredCodes(),
+      });
       throwIfAborted(signal);
       const confidenceError = findConfidenceError(detection);
       if (confidenceError) throw confidenceError;
@@ -67,16 +67,18 @@ export function createTranslator({ engines, detector, packManager, getEnvironmen
     return { ...source, translatedText: result.translatedText, engine };
   }
 
-  /** Resolves `{ sourceLang }` or `{ error }` for each of `texts`. */
-  async function resolveBlockLanguages(texts, { sourceLang, targetLang }) {
+  /** Resolves `{ sourceLang }` or `{ error }` for each of `texts`. `contextTexts` only inform detection. */
+  async function resolveBlockLanguages(texts, { sourceLang, targetLang, contextTexts = [] }) {
     try {
       if (sourceLang !== AUTO_LANGUAGE) {
         const matches = await detector.matchTargetLanguage(texts, { sourceLang, targetLang });
         return matches.map((isMatch) => ({ sourceLang: isMatch ? targetLang : sourceLang }));
       }
       const preferredCodes = [...listPreferredCodes(), targetLang];
-      const detections = await detector.detectBlockLanguages(texts, { preferredCodes });
-      return detections.map((detection) => {
+      const detections = await detector.detectBlockLanguages([...texts, ...contextTexts], {
+        preferredCodes,
+      });
+      return detections.slice(0, texts.length).map((detection) => {
         const error = findConfidenceError(detection);
         return error ? { error } : { sourceLang: detection.languageCode };
       });
@@ -92,7 +94,7 @@ export function createTranslator({ engines, detector, packManager, getEnvironmen
     texts.forEach((text, index) => {
       const error = findLengthError(text);
       if (error) settledResults.push({ index, status: 'failed', error });
-      else if (hasTranslatableText(text)) candidateIndexes.push(index);
+      else if (hasTranslatableText(text) && !LONE_LETTER.test(text)) candidateIndexes.push(index);
       else settledResults.push({ index, status: 'skipped', reason: 'untranslatable' });
     });
 
@@ -178,7 +180,6 @@ export function createTranslator({ engines, detector, packManager, getEnvironmen
     translateText,
     translateBlocks,
     planTranslation,
-    detectLanguage,
     preloadModels,
     releaseModels: () => engines.device.releaseModels(),
     unloadLanguage: (languageCode) => engines.device.releaseModels(languageCode),

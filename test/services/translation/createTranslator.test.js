@@ -165,6 +165,15 @@ describe('translateBlocks', () => {
     ]);
   });
 
+  test('skips a lone letter, and detects a label from contextTexts', async () => {
+    const results = await createTestTranslator().translator.translateBlocks({
+      ...SCREEN_REQUEST,
+      texts: ['C', 'Hund'],
+      contextTexts: ['Tiere müssen im Park an der Leine geführt werden.', '12:45'],
+    });
+    expect(results).toMatchObject([{ reason: 'untranslatable' }, { sourceLang: 'de' }]);
+  });
+
   test('needs the detection model only under Auto', async () => {
     const detector = createLanguageDetector({
       readModel: () => Promise.reject(new Error('ENOENT')),

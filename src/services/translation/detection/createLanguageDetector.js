@@ -89,5 +89,10 @@ export function createLanguageDetector({ readModel }) {
     );
   }
 
-  return { detectLanguage, detectBlockLanguages, matchTargetLanguage, preloadModel: loadScorer };
+  /** Loads the model, and builds the phrase index and the word lists by detecting one word. */
+  async function preloadModel() {
+    await detectLanguage('hello');
+  }
+
+  return { detectLanguage, detectBlockLanguages, matchTargetLanguage, preloadModel };
 }

@@ -1,6 +1,6 @@
 // Invariants: no text outlives a call, and the abort signal is checked before and after each batch.
 import { PIVOT_LANGUAGE } from '../../../data/languages.js';
-import { AppError, isAbortError, throwIfAborted } from '../../../utils/AppError.js';
+import { AppError, throwIfAborted } from '../../../utils/AppError.js';
 import { createResultCollector } from '../createResultCollector.js';
 import { createTranslateEngine } from '../createTranslateEngine.js';
 import { convertChineseScript, isChineseScriptPair } from '../text/chineseScript.js';
@@ -55,13 +55,11 @@ export function createDeviceEngine({ getInstalledPack, modelLoaders, idleTimeout
 
   // The pack is looked up for every batch, because it can be deleted or updated during a call.
   async function runWithModel(direction, operation) {
-    const descriptor = describeModel(direction);
     try {
-      await modelCache.runWithModel(descriptor, operation);
+      await modelCache.runWithModel(() => describeModel(direction), operation);
     } catch (error) {
-      if (isAbortError(error)) throw error;
-      // The React Native binding of ONNX Runtime rejects with strings.
-      const message = `Model ${descriptor.key} failed: ${error?.message ?? error}`;
+      if (error instanceof AppError) throw error;
+      const message = `Model ${direction.languageCode}/${direction.name} failed: ${error.message}`;
       throw new AppError('deviceFailed', message, { languageCode: direction.languageCode });
     }
   }
@@ -125,6 +123,8 @@ export function createDeviceEngine({ getInstalledPack, modelLoaders, idleTimeout
     ...createTranslateEngine('device', translateBatch),
     releaseModels: modelCache.releaseModels,
     async preloadModels(sourceLang, targetLang) {
+      // Builds the script converter when the target is Chinese.
+      convertChineseScript('', targetLang);
       for (const direction of listDirections(sourceLang, targetLang)) {
         await runWithModel(direction, () => {});
       }

@@ -27,8 +27,10 @@ export function createModelCache({ loadModel, idleTimeoutMs = IDLE_TIMEOUT_MS })
     return entry.releasePromise;
   }
 
-  async function acquireEntry(descriptor) {
+  async function acquireEntry(getDescriptor) {
     for (;;) {
+      // The pack can be deleted or updated during the wait for a slot.
+      const descriptor = getDescriptor();
       let entry = entries.get(descriptor.key);
       if (!entry && entries.size < MAX_RESIDENT_MODELS) {
         entry = { descriptor, userCount: 0, modelPromise: loadModel(descriptor) };
@@ -65,8 +67,8 @@ export function createModelCache({ loadModel, idleTimeoutMs = IDLE_TIMEOUT_MS })
   }
 
   /** Resolves `operation(model)`. Operations must not nest, or two callers could deadlock. */
-  async function runWithModel(descriptor, operation) {
-    const entry = await acquireEntry(descriptor);
+  async function runWithModel(getDescriptor, operation) {
+    const entry = await acquireEntry(getDescriptor);
     clearTimeout(idleTimerId);
     try {
       return await operation(await entry.modelPromise);

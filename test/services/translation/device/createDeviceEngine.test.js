@@ -59,6 +59,15 @@ test('names the pack when it is deleted between batches', async () => {
   });
 });
 
+test('does not load a pack that was deleted during the wait for a cache slot', async () => {
+  const { engine, packs, events } = createEchoEngine();
+  await engine.preloadModels('de', 'fr');
+  const translation = engine.translate('Un chat', 'fr', 'en');
+  packs.delete('fr');
+  await expect(translation).rejects.toMatchObject({ code: 'packMissing' });
+  expect(events).not.toContain('load fr-en');
+});
+
 test('loads the new model after a pack update', async () => {
   const { engine, packs, events } = createEchoEngine();
   await engine.preloadModels('fr', 'en');
@@ -67,15 +76,15 @@ test('loads the new model after a pack update', async () => {
   expect(events).toEqual(['load fr-en', 'load fr-en']);
 });
 
-test('reports a runtime that rejects with a string as deviceFailed', async () => {
+test('reports an exception of the model as deviceFailed', async () => {
   const { engine } = createTestDeviceEngine({
     translateInput() {
-      throw 'bad_alloc';
+      throw new Error('bad_alloc');
     },
   });
   await expect(engine.translate('Un chat', 'fr', 'en')).rejects.toMatchObject({
     code: 'deviceFailed',
-    message: 'Model fr/1/toEnglish failed: bad_alloc',
+    message: 'Model fr/toEnglish failed: bad_alloc',
   });
 });
 

@@ -23,7 +23,7 @@ function createTrackedCache(waitForStep = async () => {}) {
   });
   const cache = createModelCache({ loadModel });
   const runModel = (key, operation = () => {}) =>
-    cache.runWithModel({ key, languageCode: key }, operation);
+    cache.runWithModel(() => ({ key, languageCode: key }), operation);
   return { cache, runModel, residentKeys, loadModel };
 }
 
