@@ -1,1 +1,3 @@
-export const conversationRoutes = {};
+import { ConversationScreen } from './ConversationScreen.js';
+
+export const conversationRoutes = { Conversation: ConversationScreen };

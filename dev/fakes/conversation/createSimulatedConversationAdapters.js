@@ -1,3 +1,5 @@
-export function createSimulatedConversationAdapters() {
-  return {};
+import { createFakeSpeechRecognitionModule } from './createFakeSpeechRecognitionModule.js';
+
+export function createSimulatedConversationAdapters({ simulator }) {
+  return { speechRecognitionModule: createFakeSpeechRecognitionModule(simulator) };
 }

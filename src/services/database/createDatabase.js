@@ -2,6 +2,7 @@
 // another caller's transaction. A file that cannot be read is never written to, and only
 // deleteArchives removes it.
 import { AppError } from '../../utils/AppError.js';
+import { createSerialQueue } from '../../utils/createSerialQueue.js';
 import { readFileRegistry, writeFileRegistry } from './fileRegistry.js';
 import { TABLE_NAMES } from './migrations.js';
 import { openConnection } from './openConnection.js';
@@ -46,13 +47,7 @@ export function createDatabase({
 }) {
   let connection = null;
   let failure = null;
-  let queue = Promise.resolve();
-
-  function enqueueOperation(operation) {
-    const result = queue.then(operation);
-    queue = result.catch(() => {});
-    return result;
-  }
+  const enqueueOperation = createSerialQueue();
 
   function setFailure(nextFailure) {
     failure = nextFailure;

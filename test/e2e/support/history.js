@@ -44,3 +44,13 @@ export async function downloadSharedFile(page) {
   await getShareSheet(page).getByRole('button', { name: 'Done' }).click();
   return { fileName: download.suggestedFilename(), contents };
 }
+
+/** Marks the database as written by a later release, and reloads the app. */
+export async function simulateNewerDatabase(page) {
+  await page.evaluate(() =>
+    window.tapglot.services.database.runQuery((connection) =>
+      connection.execAsync('PRAGMA user_version = 999'),
+    ),
+  );
+  await page.reload();
+}

@@ -1,3 +1,1 @@
-export function createTestConversationAdapters() {
-  return {};
-}
+export { createSimulatedConversationAdapters as createTestConversationAdapters } from '../../../dev/fakes/conversation/createSimulatedConversationAdapters.js';

@@ -1,0 +1,32 @@
+import { startRecognitionSession } from './startRecognitionSession.js';
+
+export const SUPPORT_TIMEOUT_MS = 3000;
+
+const NO_LOCALES = { locales: [], installedLocales: [] };
+
+export function createSpeechRecognizer({ speechRecognitionModule: nativeModule, device }) {
+  // Some vendors' recognizers reject this query or never answer it.
+  function queryLocales() {
+    return new Promise((resolve) => {
+      const timeoutId = setTimeout(() => resolve(NO_LOCALES), SUPPORT_TIMEOUT_MS);
+      nativeModule
+        .getSupportedLocales({})
+        .then(resolve, () => resolve(NO_LOCALES))
+        .finally(() => clearTimeout(timeoutId));
+    });
+  }
+
+  return {
+    /** Resolves the `support` parameter of planRecognition. */
+    getSupport: async () => ({
+      ...(await queryLocales()),
+      hasNetworkRecognizer: nativeModule.isRecognitionAvailable(),
+      deviceLocales: device.getLocaleTags(),
+    }),
+
+    /** Asks the system for a speech model. It may resolve before the download has finished. */
+    downloadModel: (locale) => nativeModule.androidTriggerOfflineModelDownload({ locale }),
+
+    startSession: (options) => startRecognitionSession(nativeModule, options),
+  };
+}
