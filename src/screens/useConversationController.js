@@ -8,6 +8,7 @@ import { useServices } from '../hooks/useServices.js';
 import { replacePairLanguage } from '../services/settings/languagePairs.js';
 import {
   PAIR_SIDES,
+  selectHasUnsavedTurn,
   selectLastFailedTurn,
   selectRecognitionPlan,
   selectTurns,
@@ -20,7 +21,8 @@ export function useConversationController() {
   const showSnackbar = useSnackbar();
   const isActive = useIsScreenActive();
   const [pair, setPair] = useLanguagePair('conversation');
-  const turns = useSelector(selectTurns);
+  const hasTurns = useSelector((state) => selectTurns(state).length > 0);
+  const hasUnsavedTurn = useSelector(selectHasUnsavedTurn);
   const failedTurn = useSelector(selectLastFailedTurn);
   const [pickerSpeaker, setPickerSpeaker] = useState(null);
   const [setupSpeaker, setSetupSpeaker] = useState(null);
@@ -40,18 +42,18 @@ export function useConversationController() {
 
   /** Runs `onConfirm`, which clears the transcript, after asking if that would lose a turn. */
   function confirmReset(onConfirm) {
-    if (failedTurn || turns.some(({ status }) => status === 'saveFailed')) {
+    if (hasUnsavedTurn) {
       setPendingDiscard({ onConfirm });
       return;
     }
     onConfirm();
-    if (turns.at(-1)?.status === 'saved') showSnackbar({ message: t('conversation:saved') });
+    if (hasTurns) showSnackbar({ message: t('conversation:saved') });
   }
 
   const pickerLanguage = pair[PAIR_SIDES[pickerSpeaker]];
   return {
     isActive,
-    hasTurns: turns.length > 0,
+    hasTurns,
     translationError: failedTurn?.error,
     retryTranslation: () => conversation.retryTurns('translationFailed'),
     startNewConversation: () => confirmReset(conversation.startNewConversation),

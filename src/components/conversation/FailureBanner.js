@@ -19,14 +19,14 @@ export function FailureBanner() {
   const { conversation } = useServices();
   const dispatch = useDispatch();
   const failure = useSelector((state) => state.conversation.failure);
-  const hasUnsavedTurn = useSelector((state) =>
+  const hasFailedSave = useSelector((state) =>
     selectTurns(state).some(({ status }) => status === 'saveFailed'),
   );
   const message = failure
     ? t(`${KEY_PREFIXES[failure.source]}.${failure.code}`, {
         language: getLanguageName(failure.languageCode, t),
       })
-    : hasUnsavedTurn && t('saveFailed');
+    : hasFailedSave && t('saveFailed');
   useAnnouncement(message);
   if (!message) return null;
   return (

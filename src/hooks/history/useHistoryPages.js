@@ -30,19 +30,8 @@ export function useHistoryPages(filter) {
     let isCurrent = true;
     const { limit, delayMs } = planQuery();
     const timeoutId = setTimeout(async () => {
-      const nextList = await Promise.all([
-        history.listTranslations({ filter, limit }),
-        history.countTranslations(),
-        history.countTranslations({ isStarredOnly: true }),
-      ]).then(
-        ([page, totalCount, starredCount]) => ({
-          ...page,
-          filter,
-          totalCount,
-          starredCount,
-          loadedAtMs: Date.now(),
-          status: 'ready',
-        }),
+      const nextList = await history.getOverview({ filter, limit }).then(
+        (overview) => ({ ...overview, filter, loadedAtMs: Date.now(), status: 'ready' }),
         () => ({ ...EMPTY_LIST, status: 'failed' }),
       );
       if (isCurrent) setList(nextList);

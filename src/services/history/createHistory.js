@@ -29,6 +29,14 @@ export function createHistory({ database: { runQuery, runWrite }, createId }) {
     countTranslations: (filter) => runQuery((connection) => queryCount(connection, filter)),
     getTranslation: (id) => runQuery((connection) => queryTranslation(connection, id)),
 
+    /** Resolves a page of listTranslations with the unfiltered `totalCount` and `starredCount`. */
+    getOverview: (options) =>
+      runQuery(async (connection) => ({
+        ...(await queryPage(connection, options)),
+        totalCount: await queryCount(connection),
+        starredCount: await queryCount(connection, { isStarredOnly: true }),
+      })),
+
     /** Resolves `{ conversation, turns }` for the conversation of a translation, or null. */
     getTranscript: (id) => runQuery((connection) => queryTranscript(connection, id)),
 

@@ -2,9 +2,10 @@
 // left. Nothing is spoken while a microphone is open or the screen is hidden.
 import { createSerialQueue } from '../../utils/createSerialQueue.js';
 import { selectLanguagePair } from '../settings/selectors.js';
+import { setLanguagePair } from '../settings/settingsSlice.js';
 import { addTurn, resetConversation, updateConversation, updateTurn } from './conversationSlice.js';
 import { createRecordingController } from './createRecordingController.js';
-import { selectRecording, selectTurns } from './selectors.js';
+import { selectHasUnsavedTurn, selectRecording, selectTurns } from './selectors.js';
 
 /** Returning to the screen within this time continues the same conversation. */
 export const RESUME_WINDOW_MS = 10 * 60 * 1000;
@@ -20,6 +21,8 @@ export function createConversationController({ services, store }) {
 
   function createConversation() {
     const { sourceLang: langA, targetLang: langB } = selectLanguagePair(getState(), 'conversation');
+    // A pair that still followed Translate's would end the conversation when that one changed.
+    dispatch(setLanguagePair({ feature: 'conversation', sourceLang: langA, targetLang: langB }));
     return { id: services.device.createId(), langA, langB, startedAt: new Date().toISOString() };
   }
 
@@ -122,7 +125,8 @@ export function createConversationController({ services, store }) {
     },
 
     enterScreen() {
-      if (Date.now() - leftAtMs > RESUME_WINDOW_MS) startNewConversation();
+      const isExpired = Date.now() - leftAtMs > RESUME_WINDOW_MS;
+      if (isExpired && !selectHasUnsavedTurn(getState())) startNewConversation();
       isScreenActive = true;
       return refreshSupport();
     },

@@ -10,6 +10,8 @@ export const SPEAKERS = Object.keys(PAIR_SIDES);
 
 export const selectTurns = (state) => state.conversation.turns;
 export const selectRecording = (state) => state.conversation.recording;
+export const selectHasUnsavedTurn = (state) =>
+  selectTurns(state).some(({ status }) => status !== 'saved');
 export const selectLastFailedTurn = (state) =>
   selectTurns(state).findLast(({ status }) => status === 'translationFailed');
 
