@@ -1,1 +1,3 @@
-export const dictionaryRoutes = {};
+import { DictionaryScreen } from './DictionaryScreen.js';
+
+export const dictionaryRoutes = { Dictionary: DictionaryScreen };
