@@ -1,1 +1,7 @@
-export const phrasebookRoutes = {};
+import { PhrasebookScreen } from './PhrasebookScreen.js';
+import { PhraseCategoryScreen } from './PhraseCategoryScreen.js';
+
+export const phrasebookRoutes = {
+  Phrasebook: PhrasebookScreen,
+  PhraseCategory: PhraseCategoryScreen,
+};

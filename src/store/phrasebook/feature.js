@@ -1,1 +1,3 @@
-export const phrasebookFeature = {};
+import { phrasebookReducer } from './phrasebookSlice.js';
+
+export const phrasebookFeature = { reducers: { phrasebook: phrasebookReducer } };
