@@ -26,8 +26,15 @@ const workers = new Map();
 function getWorker(language) {
   if (!workers.has(language)) {
     const baseUrl = `${window.location.origin}/vendor/tesseract`;
-    const paths = { workerPath: `${baseUrl}/worker.min.js`, corePath: baseUrl, langPath: baseUrl };
-    workers.set(language, createWorker(language, OEM.LSTM_ONLY, { ...paths, cacheMethod: 'none' }));
+    const paths = { workerPath: `${baseUrl}/worker.js`, corePath: baseUrl, langPath: baseUrl };
+    workers.set(
+      language,
+      createWorker(language, OEM.LSTM_ONLY, {
+        ...paths,
+        workerBlobURL: false,
+        cacheMethod: 'none',
+      }),
+    );
   }
   return workers.get(language);
 }

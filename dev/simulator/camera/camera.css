@@ -58,3 +58,19 @@
 .gallery-item:has(:focus-visible) {
   outline: auto;
 }
+
+.camera-preview,
+.camera-preview > * {
+  position: absolute;
+  width: 100%;
+  height: 100%;
+  object-fit: cover;
+}
+.camera-preview[data-torch='true']::after {
+  position: absolute;
+  inset: 0;
+  z-index: 1;
+  background: radial-gradient(closest-side, rgb(255 250 225 / 30%), transparent);
+  content: '';
+  pointer-events: none;
+}

@@ -99,7 +99,7 @@ function createBox({ block, blockIndex, measured, sourceSize, colors }, context)
 
 /**
  * Resolves `previousBoxes` plus a box for each other block that has an entry in `translations`, with
- * one `measureText` and one `sampleColors` call.
+ * one `measureText` and one `sampleColors` call. A block can bring its own `pixels` instead.
  *
  * With `maxWidthRatio` above 1, a box widens by up to that factor before its font shrinks, within the
  * extent of all the text: on a photo, that is the known part of the paper.
@@ -150,7 +150,7 @@ export async function computeOverlayLayout({
   };
   const newBoxes = newIndexes.map((blockIndex, sampleIndex) => {
     const block = blocks[blockIndex];
-    const pixels = samples?.[sampleIndex];
+    const pixels = block.pixels ?? samples?.[sampleIndex];
     return createBox(
       {
         block,

@@ -3,6 +3,7 @@
 import { AUTO_LANGUAGE, getLanguage } from '../../data/languages.js';
 import { AppError, throwIfAborted } from '../../utils/AppError.js';
 import { findScriptRuns } from '../translation/text/scripts.js';
+import { getCoveredShare } from './geometry.js';
 
 // `weights` holds the information in one letter of each ISO 15924 script, relative to a Latin
 // letter. Every recognizer also reads Latin, at a discount so that the Latin one wins a tie.
@@ -61,14 +62,15 @@ async function findBestReading(recognizeLines, scripts, signal) {
 }
 
 /**
- * Resolves the `{ lines, script }` of the best reading of one image. Under Auto, `preferredScript`
- * is tried first, and `isScriptLocked` skips the others.
+ * Resolves the `{ lines, script }` of the best reading of one image, within `region` if given.
+ * Under Auto, `preferredScript` is tried first, and `isScriptLocked` skips the others.
  */
 export async function searchScripts({
   recognizeLines,
   sourceLang,
   preferredScript,
   isScriptLocked = false,
+  region,
   signal,
 }) {
   const scriptError = findScriptError(sourceLang);
@@ -77,7 +79,9 @@ export async function searchScripts({
     sourceLang === AUTO_LANGUAGE
       ? new Set([preferredScript ?? 'Latin', ...(isScriptLocked ? [] : Object.keys(RECOGNIZERS))])
       : [getLanguage(sourceLang).ocrScript];
-  const { lines, script } = await findBestReading(recognizeLines, [...scripts], signal);
+  const isInRegion = ({ bounds }) => !region || getCoveredShare(bounds, region) > 0.5;
+  const readRegion = async (candidate) => (await recognizeLines(candidate)).filter(isInRegion);
+  const { lines, script } = await findBestReading(readRegion, [...scripts], signal);
   throwIfAborted(signal);
   return { lines: lines.filter((line) => getConfidence(line) >= MIN_LINE_CONFIDENCE), script };
 }

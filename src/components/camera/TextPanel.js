@@ -1,0 +1,73 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { Button } from '../../design/Button.js';
+import { Divider } from '../../design/Divider.js';
+import { IconButton } from '../../design/IconButton.js';
+import { SPACING } from '../../design/tokens.js';
+import { useTheme } from '../../design/useTheme.js';
+import { joinRows } from '../../services/camera/summarizeResults.js';
+import { CopyButton } from '../common/CopyButton.js';
+import { EngineBadge } from '../common/EngineBadge.js';
+import { TextRow } from './TextRow.js';
+
+/** The share of its parent's height that the collapsed panel leaves to the photo. */
+export const PANEL_TOP = '60%';
+
+/** A photo's text as a list, below any `notice`. It can expand over the photo. */
+export function TextPanel({ overlay, notice, onSave }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const hasTranslation = Boolean(overlay?.engine);
+  const top = isExpanded && hasTranslation ? 0 : PANEL_TOP;
+  return (
+    <View style={[StyleSheet.absoluteFill, { top, backgroundColor: colors.background }]}>
+      {hasTranslation && (
+        <View style={[styles.toolbar, { borderColor: colors.divider }]}>
+          <IconButton
+            icon={isExpanded ? 'chevron-down' : 'chevron-up'}
+            label={t(isExpanded ? 'camera:collapseList' : 'camera:expandList')}
+            onPress={() => setIsExpanded(!isExpanded)}
+          />
+          <EngineBadge engine={overlay.engine} style={styles.badge} />
+          <CopyButton
+            variant="secondary"
+            label={t('camera:copyAll')}
+            iconSize={22}
+            text={joinRows(overlay.rows).translatedText}
+          />
+          <Button
+            label={t('save')}
+            isDisabled={overlay.isPending}
+            onPress={onSave}
+            style={styles.save}
+          />
+        </View>
+      )}
+      <FlatList
+        data={overlay?.rows}
+        renderItem={({ item }) => <TextRow row={item} targetLang={overlay.targetLang} />}
+        ItemSeparatorComponent={Divider}
+        ListHeaderComponent={notice}
+        ListHeaderComponentStyle={styles.notice}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingVertical: SPACING.sm,
+    paddingLeft: SPACING.xs,
+    paddingRight: SPACING.lg,
+    borderBottomWidth: 1,
+  },
+  badge: { marginRight: 'auto' },
+  save: { marginLeft: SPACING.sm, paddingHorizontal: SPACING.lg },
+  notice: { padding: SPACING.lg },
+});

@@ -1,0 +1,105 @@
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { VIEWFINDER_COLORS } from '../components/camera/CameraButton.js';
+import { CameraNotice } from '../components/camera/CameraNotice.js';
+import { PhotoViewer } from '../components/camera/PhotoViewer.js';
+import { PANEL_TOP, TextPanel } from '../components/camera/TextPanel.js';
+import { Screen } from '../components/common/Screen.js';
+import { LanguagePairControl } from '../components/language/LanguagePairControl.js';
+import { IconButton } from '../design/IconButton.js';
+import { Spinner } from '../design/Spinner.js';
+import { Text } from '../design/Text.js';
+import { SPACING } from '../design/tokens.js';
+import { useCameraActions } from '../hooks/camera/useCameraActions.js';
+import { usePhotoOverlay } from '../hooks/camera/usePhotoOverlay.js';
+import { useViewSize } from '../hooks/camera/useViewSize.js';
+import { useServices } from '../hooks/useServices.js';
+
+/** A frozen frame or a gallery photo. The screen owns `route.params.image` and deletes it. */
+export function PhotoScreen({ route }) {
+  const { image, origin } = route.params;
+  const { t } = useTranslation('camera');
+  const { camera } = useServices();
+  const pairControlRef = useRef(null);
+  const [viewSize, handleLayout] = useViewSize();
+  const [hasConsent, setHasConsent] = useState(route.params.hasConsent);
+  const { openGallery, isImporting, saveText } = useCameraActions();
+  const { overlay, textBounds, error, retry } = usePhotoOverlay({ image, origin, hasConsent });
+  useEffect(() => () => void camera.deleteImage(image), [camera, image]);
+
+  function renderNotice() {
+    if (error) {
+      return (
+        <CameraNotice
+          error={error}
+          pairControlRef={pairControlRef}
+          onRetry={retry}
+          onConsent={() => setHasConsent(true)}
+          onOpenGallery={openGallery}
+        />
+      );
+    }
+    if (overlay && (overlay.engine || !overlay.isPending)) return null;
+    return (
+      <View role="status" style={styles.progress}>
+        <Spinner />
+        <Text color="textSecondary">{t(overlay ? 'translating' : 'reading')}</Text>
+      </View>
+    );
+  }
+
+  return (
+    <Screen
+      title={t('photo')}
+      layout="fixed"
+      actions={
+        <IconButton
+          icon="images-outline"
+          label={t('gallery')}
+          isDisabled={isImporting}
+          onPress={openGallery}
+        />
+      }
+    >
+      <LanguagePairControl
+        ref={pairControlRef}
+        feature="camera"
+        detectedLang={overlay?.sourceLang}
+        style={styles.pair}
+      />
+      <View style={styles.content}>
+        <View style={styles.viewer} onLayout={handleLayout}>
+          {viewSize && (
+            <PhotoViewer
+              key={image.uri}
+              image={image}
+              overlay={overlay}
+              textBounds={textBounds}
+              viewSize={viewSize}
+            />
+          )}
+        </View>
+        <TextPanel
+          key={image.uri}
+          overlay={overlay}
+          notice={renderNotice()}
+          onSave={() => saveText(overlay, origin)}
+        />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  pair: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  content: { flex: 1 },
+  viewer: { height: PANEL_TOP, overflow: 'hidden', backgroundColor: VIEWFINDER_COLORS.surface },
+  progress: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.md,
+    minHeight: SPACING.xxl,
+  },
+});
