@@ -97,6 +97,16 @@ test('explains a short press, silence and a failed translation, and works by key
   await expect.poll(() => listHistory(page)).toHaveLength(1);
   await phone.tap('New conversation');
   await expect(panel).not.toContainText('station');
+
+  // A failure changes the layout. The microphone that is held at that time still gets its release.
+  const pendingRoute = new Promise((resolve) => page.route('**/translate', resolve));
+  await microphone.press('Enter');
+  await microphone.press('Enter');
+  await holdMicrophone(page, 'Japanese');
+  await (await pendingRoute).fulfill({ json: {} });
+  await expect(panel).toContainText("Couldn't translate online");
+  await page.mouse.up();
+  await expect(getMicrophoneIndicator(page)).toBeHidden();
 });
 
 test('asks before network recognition, and offers the speech model instead', async ({

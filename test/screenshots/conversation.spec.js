@@ -37,7 +37,7 @@ test('conversation', async ({ page, phone, captureScreen }) => {
   await speakPhrase(page, 'English');
   await capturePanelText('silence', "Didn't catch that");
   await selectControl('Microphone hears', 'busy');
-  await phone.tap('Speak English');
+  await phone.getButton('Speak English').press('Enter');
   await expect(page.getByText('Another app may be using')).toBeVisible();
   await captureScreen('conversation-busy');
 

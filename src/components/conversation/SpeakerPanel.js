@@ -79,26 +79,22 @@ export function SpeakerPanel({
   const isOwner = speaker === 'A';
   const speakerProps = { speaker, languageCode };
 
-  const microphone = (
-    <MicrophoneButton {...speakerProps} size={isCompact ? 60 : 72} onOpenSetup={onOpenSetup} />
-  );
-  const controls = (
-    <View style={styles.controls}>
-      <View style={styles.language}>
-        <LanguageButton
-          name={getLanguage(languageCode).nativeName}
-          label={t('language.buttonLabel', {
-            side: t(`conversation:language.${speaker}`),
-            language: getLanguageName(languageCode, t),
-          })}
-          variant={isOwner ? 'secondary' : 'surface'}
-          onPress={onChooseLanguage}
-          style={[styles.languageButton, !isCompact && styles.languageChip]}
-        />
-      </View>
-      {isCompact && microphone}
-      <PanelActions {...speakerProps} hasBadge={isOwner && !isCompact} onOpenSetup={onOpenSetup} />
+  const languageButton = (
+    <View style={styles.language}>
+      <LanguageButton
+        name={getLanguage(languageCode).nativeName}
+        label={t('language.buttonLabel', {
+          side: t(`conversation:language.${speaker}`),
+          language: getLanguageName(languageCode, t),
+        })}
+        variant={isOwner ? 'secondary' : 'surface'}
+        onPress={onChooseLanguage}
+        style={[styles.languageButton, !isCompact && styles.languageChip]}
+      />
     </View>
+  );
+  const actions = (
+    <PanelActions {...speakerProps} hasBadge={isOwner && !isCompact} onOpenSetup={onOpenSetup} />
   );
 
   return (
@@ -107,9 +103,19 @@ export function SpeakerPanel({
       variant={isOwner ? 'surface' : 'accent'}
       style={[styles.panel, !isOwner && styles.rotated, style]}
     >
-      {!isCompact && controls}
+      {!isCompact && (
+        <View style={styles.controls}>
+          {languageButton}
+          {actions}
+        </View>
+      )}
       <LiveTranscript {...speakerProps}>{children}</LiveTranscript>
-      {isCompact ? controls : <View style={styles.microphone}>{microphone}</View>}
+      {/* The microphone stays mounted across layouts; otherwise a hold would miss its release. */}
+      <View style={styles.controls}>
+        {isCompact && languageButton}
+        <MicrophoneButton {...speakerProps} size={isCompact ? 60 : 72} onOpenSetup={onOpenSetup} />
+        {isCompact && actions}
+      </View>
       <Prompt
         promptKey={promptKey}
         languageCode={languageCode}
@@ -130,6 +136,7 @@ const styles = StyleSheet.create({
     zIndex: 1,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: 6,
     paddingHorizontal: 10,
   },
@@ -143,6 +150,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
   },
-  microphone: { alignItems: 'center' },
   prompt: { paddingHorizontal: SPACING.sm, textAlign: 'center' },
 });

@@ -1,8 +1,10 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Chip } from '../../design/Chip.js';
 import { SearchField } from '../../design/SearchField.js';
 import { SPACING } from '../../design/tokens.js';
+import { useReducedMotion } from '../../design/useReducedMotion.js';
 import { useTheme } from '../../design/useTheme.js';
 import { ORIGIN_ICONS } from './originIcons.js';
 
@@ -12,7 +14,17 @@ const ORIGIN_OPTIONS = [null, ...Object.keys(ORIGIN_ICONS)];
 export function HistoryFilters({ filter, onChange }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isMotionReduced = useReducedMotion();
   const updateFilter = (patch) => onChange({ ...filter, ...patch });
+  const scrollRef = useRef(null);
+  const chipOffsetsRef = useRef({});
+
+  // Scrolling reveals the neighbouring chips, so a mouse can reach them all.
+  function selectOrigin(origin) {
+    updateFilter({ origin });
+    scrollRef.current.scrollTo({ x: chipOffsetsRef.current[origin], animated: !isMotionReduced });
+  }
+
   return (
     <View>
       <SearchField
@@ -22,6 +34,7 @@ export function HistoryFilters({ filter, onChange }) {
         style={styles.search}
       />
       <ScrollView
+        ref={scrollRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
@@ -41,7 +54,10 @@ export function HistoryFilters({ filter, onChange }) {
               role="radio"
               label={t(`history:origins.${origin ?? 'all'}`)}
               isSelected={filter.origin === origin}
-              onPress={() => updateFilter({ origin })}
+              onLayout={({ nativeEvent }) =>
+                (chipOffsetsRef.current[origin] = nativeEvent.layout.x)
+              }
+              onPress={() => selectOrigin(origin)}
             />
           ))}
         </View>

@@ -21,8 +21,6 @@ export function createConversationController({ services, store }) {
 
   function createConversation() {
     const { sourceLang: langA, targetLang: langB } = selectLanguagePair(getState(), 'conversation');
-    // A pair that still followed Translate's would end the conversation when that one changed.
-    dispatch(setLanguagePair({ feature: 'conversation', sourceLang: langA, targetLang: langB }));
     return { id: services.device.createId(), langA, langB, startedAt: new Date().toISOString() };
   }
 
@@ -135,6 +133,10 @@ export function createConversationController({ services, store }) {
       const ending = endConversation();
       isScreenActive = false;
       leftAtMs = Date.now();
+      if (selectHasUnsavedTurn(getState())) {
+        // A pair that still followed Translate's would discard the turn when that one changed.
+        dispatch(setLanguagePair({ feature: 'conversation', ...getDirection('A') }));
+      }
       return ending;
     },
 
