@@ -5,7 +5,7 @@ import path from 'node:path';
 const KOTLIN_DIRECTORY = 'modules/tapglot-native/android/src/main/java/app/tapglot/nativemodule';
 const STRING_OR_COMMENT = /("(?:\\.|[^"\\\n])*")|\/\/.*|\/\*[^]*?\*\//g;
 const FUNCTION_DEFINITION =
-  /Function\("(\w+)"\)\s*(?:Coroutine\s*)?\{\s*((?:\w+: [\w.<>?, ]+?,?\s*)+->)?/g;
+  /Function(?:<.*>)?\("(\w+)"\)\s*(?:Coroutine\s*)?\{\s*((?:\w+: [\w.<>?, ]+?,?\s*)+->)?/g;
 
 /** Returns the sorted distinct values of the first group of `pattern` in `source`. */
 export function listMatches(source, pattern) {

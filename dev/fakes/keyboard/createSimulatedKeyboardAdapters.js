@@ -1,3 +1,5 @@
-export function createSimulatedKeyboardAdapters() {
-  return {};
+import { createFakeKeyboardModule } from './createFakeKeyboardModule.js';
+
+export function createSimulatedKeyboardAdapters({ simulator }) {
+  return { keyboardModule: createFakeKeyboardModule(simulator) };
 }

@@ -1,3 +1,1 @@
-export function createTestKeyboardAdapters() {
-  return {};
-}
+export { createSimulatedKeyboardAdapters as createTestKeyboardAdapters } from '../../../dev/fakes/keyboard/createSimulatedKeyboardAdapters.js';
