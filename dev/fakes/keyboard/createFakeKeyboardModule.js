@@ -18,8 +18,15 @@ export function createFakeKeyboardModule({ controls, session, openDeepLink, open
 
   function announceSession() {
     if (!isCurrentSession(sessionId)) return;
-    const { isIncognito, colorScheme = 'light' } = getState().field;
-    emitEvent('onSessionStart', { sessionId, fieldKey, isIncognito, hasTyped, colorScheme });
+    const { isIncognito, isLandscape = false, colorScheme = 'light' } = getState().field;
+    emitEvent('onSessionStart', {
+      sessionId,
+      fieldKey,
+      isIncognito,
+      hasTyped,
+      isLandscape,
+      colorScheme,
+    });
   }
 
   function hideKeyboard() {

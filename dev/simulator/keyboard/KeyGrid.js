@@ -10,7 +10,13 @@ function getPointerX(event) {
 }
 
 function KeyPopup({ press: { key, alternate }, keyStyles }) {
-  return (alternate ? key.alternates : [key]).map((popupKey) => (
+  const keys = alternate ? key.alternates : [key];
+  const backdrop = {
+    text: '',
+    left: Math.min(...keys.map(({ left }) => left)),
+    width: keys.length * keys[0].width,
+  };
+  return [backdrop, ...keys].map((popupKey) => (
     <span
       key={popupKey.text}
       className="keyboard-popup"

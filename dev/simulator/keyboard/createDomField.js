@@ -49,6 +49,7 @@ function createDomEditor(simulator, element) {
 
 /** Describes a sample app's input `element` as Field.kt describes an EditorInfo. */
 export function createDomField(simulator, element, { isIncognito }) {
+  const { clientWidth, clientHeight } = element.closest('#foreground-app');
   const isNumeric = NUMERIC_INPUT_MODES.includes(element.inputMode);
   return {
     key: [simulator.session.getState().foregroundAppId, element.id, element.name, isIncognito].join(
@@ -58,6 +59,7 @@ export function createDomField(simulator, element, { isIncognito }) {
     isIncognito,
     initialPage: isNumeric ? 'numbers' : 'lowercase',
     enterVariant: element.enterKeyHint || 'go',
+    isLandscape: clientWidth > clientHeight,
     colorScheme: window.matchMedia('(prefers-color-scheme: dark)').matches ? 'dark' : 'light',
     editor: createDomEditor(simulator, element),
   };

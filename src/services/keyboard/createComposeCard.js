@@ -8,8 +8,8 @@ import { selectLayout } from './selectLayout.js';
 import { CARD_MIN_HEIGHT } from './stripStyle.js';
 
 const MAX_LARGE_PREVIEW_LENGTH = 16;
-const MAX_UNSCROLLED_PREVIEW_LENGTH = 56;
-const SCROLLED_PREVIEW_HEIGHT = 76;
+const MAX_UNSCROLLED_PREVIEW_LENGTH = 72;
+const SCROLLED_PREVIEW_HEIGHT = 72;
 const NOTICE_KEYS = {
   clipboardEmpty: 'keyboard:notices.clipboardEmpty',
   inputTooLong: 'errors.inputTooLong',

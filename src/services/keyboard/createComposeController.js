@@ -138,7 +138,7 @@ export function createComposeController({
     else showNotice(null);
   }
 
-  function startSession({ sessionId, fieldKey, isIncognito, hasTyped }) {
+  function startSession({ sessionId, fieldKey, isIncognito, isLandscape, hasTyped }) {
     if (field?.key !== fieldKey) {
       // Composing after keys have reached the field directly would split a word.
       const isComposing = isComposingPreferred && !hasTyped;
@@ -149,7 +149,7 @@ export function createComposeController({
       preview.resetPreview();
     }
     suspendedField = null;
-    session = { id: sessionId, notice: null, pickerSide: null };
+    session = { id: sessionId, isLandscape, notice: null, pickerSide: null };
     refreshPreview();
   }
 
@@ -164,6 +164,7 @@ export function createComposeController({
     getState: () =>
       session && {
         sessionId: session.id,
+        isLandscape: session.isLandscape,
         notice: session.notice,
         pickerSide: session.pickerSide,
         draft: field.draft,

@@ -24,7 +24,7 @@ const KEY_VARIANTS = {
   insertOriginal: { icon: 'return-down-back' },
 };
 
-function createTheme(themeName, t) {
+function createTheme(themeName, characterFontSize, t) {
   const { colors, createRow, createIcon, createText } = createViewBuilder(themeName);
   const surfaces = getSurfaceTokens(themeName);
   const createStyle = (backgroundToken, textToken, fontSize, fontFamily = FONT_FAMILIES.bold) => ({
@@ -44,7 +44,7 @@ function createTheme(themeName, t) {
     pressedColor: colors.primaryContainer,
     isLight: themeName === 'light',
     keyStyles: {
-      character: createStyle(surfaces.characterKey, 'textPrimary', 22),
+      character: createStyle(surfaces.characterKey, 'textPrimary', characterFontSize),
       space: createStyle(surfaces.characterKey, 'textSecondary', 14, FONT_FAMILIES.regular),
       function: createStyle(surfaces.functionKey, 'textPrimary', 15),
       accent: createStyle('primary', 'onPrimary', 24),
@@ -59,7 +59,7 @@ function createTheme(themeName, t) {
 export function createKeyboardDefinition({ languageCode, theme, t }) {
   const { layoutId, isComplete } = selectLayout(languageCode);
   const spaceLabel = isComplete ? getLanguage(languageCode).nativeName : '';
-  const isLatin = layoutData.layouts[layoutId].script === 'Latn';
+  const { script, fontSize = 22 } = layoutData.layouts[layoutId];
   const variants = Object.entries(KEY_VARIANTS).map(([name, variant]) => [
     name,
     { style: 'function', description: t(`keyboard:keys.${name}`), ...variant },
@@ -68,13 +68,13 @@ export function createKeyboardDefinition({ languageCode, theme, t }) {
     pages: createKeyPages({ layoutId, languageCode, spaceLabel, t }),
     // Passwords and addresses need ASCII, including the capital I that Turkish maps differently.
     directPages: createKeyPages({
-      layoutId: isLatin ? layoutId : DEFAULT_LAYOUT_ID,
+      layoutId: script === 'Latn' ? layoutId : DEFAULT_LAYOUT_ID,
       languageCode: 'en',
       spaceLabel: '',
       t,
     }),
     variants: Object.fromEntries(variants),
-    dayTheme: createTheme(theme === 'system' ? 'light' : theme, t),
-    nightTheme: createTheme(theme === 'system' ? 'dark' : theme, t),
+    dayTheme: createTheme(theme === 'system' ? 'light' : theme, fontSize, t),
+    nightTheme: createTheme(theme === 'system' ? 'dark' : theme, fontSize, t),
   };
 }

@@ -79,17 +79,20 @@ function createPlainToolbar(context) {
 }
 
 function createStrip(context) {
-  const { builder, isComposing, pickerSide } = context;
+  const { builder, isComposing, isLandscape, pickerSide } = context;
   if (pickerSide) {
     const picker = createPairPickerView({ ...context, side: pickerSide, hasAuto: false });
     return builder.createColumn({ key: 'picker', weight: 1, backgroundColor: 'surface' }, [picker]);
   }
-  return builder.createColumn(
-    { paddingHorizontal: SPACING.xs },
-    isComposing
-      ? [createComposeToolbar(context), createComposeCard(context)]
-      : [createPlainToolbar(context)],
-  );
+  const props = { paddingHorizontal: SPACING.xs };
+  if (!isComposing) return builder.createColumn(props, [createPlainToolbar(context)]);
+  const toolbar = createComposeToolbar(context);
+  const card = createComposeCard(context);
+  if (!isLandscape) return builder.createColumn(props, [toolbar, card]);
+  return builder.createRow({ ...props, gap: SPACING.sm, paddingVertical: SPACING.xs }, [
+    { ...toolbar, weight: 1 },
+    { ...card, weight: 1 },
+  ]);
 }
 
 /**

@@ -31,13 +31,13 @@ export function moveCursor(draft, { isForward }) {
 
 /** Returns the part of the draft around the cursor on one line, with a caret at `caretIndex`. */
 export function formatDraft({ before, after }) {
-  // The outermost cluster of a segmented slice may be incomplete.
+  // A slice that cuts an emoji sequence leaves up to two incomplete clusters.
   const start = listLastGraphemes(before)
-    .slice(before.length > SEGMENTATION_LENGTH ? 1 : 0)
+    .slice(before.length > SEGMENTATION_LENGTH ? 2 : 0)
     .slice(-MAX_VISIBLE_BEFORE)
     .join('');
   const end = listFirstGraphemes(after)
-    .slice(0, after.length > SEGMENTATION_LENGTH ? -1 : undefined)
+    .slice(0, after.length > SEGMENTATION_LENGTH ? -2 : undefined)
     .slice(0, MAX_VISIBLE_AFTER)
     .join('');
   const prefix = start === before ? start : `…${start}`;
