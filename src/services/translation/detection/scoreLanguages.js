@@ -23,6 +23,8 @@ const EVERYDAY_WORD_WEIGHT = 15;
 const EVERYDAY_WORD_FLOOR = 0.05;
 // Above this probability the model needs no second opinion.
 const DECISIVE_SCORE = 0.95;
+// The model rules Chinese out for some Chinese sentences.
+const MIN_CHINESE_SCORE = 0.05;
 const PREFERRED_WEIGHT = 4;
 // The model's own prior reflects Wikipedia and Tatoeba, where Esperanto outweighs Indonesian.
 const WIDELY_USED_WEIGHT = 3;
@@ -91,7 +93,7 @@ export function createLanguageScorer(classifier) {
     const checkOrthography = createOrthographyCheck(sample, script);
     const getWeight = (code) =>
       checkOrthography(code) * (preferredCodes.includes(code) ? PREFERRED_WEIGHT : 1);
-    const scores = new Map();
+    const scores = new Map(chineseCode ? [[chineseCode, MIN_CHINESE_SCORE]] : []);
     for (const { label, probability } of classifier.predictLabels(modelInput)) {
       const language = languagesByLabel.get(label);
       // Japanese labels and names are often written in Han characters alone.
