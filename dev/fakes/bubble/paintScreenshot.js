@@ -1,7 +1,7 @@
 // A page cannot take its own screenshot, so this repaints what colour sampling and OCR depend on:
 // backgrounds, words and canvases.
 import { getHeight, getWidth } from '../../../src/services/overlay/geometry.js';
-import { getBounds, isPasswordField, isRendered, isTextNode } from './readDomNodes.js';
+import { getBounds, mayHoldPassword, isRendered, isTextNode } from './readDomNodes.js';
 
 const MASK_COLOR = '#808080';
 
@@ -28,7 +28,7 @@ function paintElement(context, element, origin) {
   if (isPainted) {
     context.beginPath();
     context.roundRect(...area, parseFloat(style.borderTopLeftRadius));
-    context.fillStyle = isPasswordField(element) ? MASK_COLOR : style.backgroundColor;
+    context.fillStyle = mayHoldPassword(element) ? MASK_COLOR : style.backgroundColor;
     context.fill();
     if (style.overflow !== 'visible') context.clip();
     if (element instanceof HTMLCanvasElement) context.drawImage(element, ...area);

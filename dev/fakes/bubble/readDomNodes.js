@@ -4,7 +4,8 @@ import { offsetRect } from '../../../src/services/overlay/geometry.js';
 const CONTROL_SELECTOR = 'a, button, [role=button], [role=tab], [role=switch], [role=radio]';
 
 export const isTextNode = (node) => node.nodeType === Node.TEXT_NODE;
-export const isPasswordField = (element) => element.matches('input[type=password]');
+export const mayHoldPassword = (element) =>
+  element.matches('input') && (element.type === 'password' || element.value !== '');
 export const isRendered = (element) =>
   element.checkVisibility({ visibilityProperty: true, opacityProperty: true });
 
@@ -37,7 +38,7 @@ export function readDomNodes(root, origin) {
   function visitElement(element, parentIndex) {
     const style = getComputedStyle(element);
     // A covered navigation screen is detached on Android and only hidden from readers on the web.
-    if (isPasswordField(element) || element.ariaHidden === 'true' || style.display === 'none')
+    if (mayHoldPassword(element) || element.ariaHidden === 'true' || style.display === 'none')
       return;
     const isInWebView = element.closest('[data-webview]') !== null;
     const isEditable = element.matches('input, textarea');

@@ -39,7 +39,8 @@ export function createBubbleViewModel(input) {
       icon: BUBBLE_ICONS[state],
       backgroundColor: state === 'error' ? colors.error : colors.primary,
       color: state === 'error' ? colors.onError : colors.onPrimary,
-      opacity: state === 'error' ? 1 : input.opacity,
+      // The translation is cut out beneath the bubble, so the source text would show through it.
+      opacity: state === 'idle' ? input.opacity : 1,
       label: t(`bubble:states.${state}`),
       longPressLabel: t('bubble:actions.changeLanguages'),
       moveLabel: t('bubble:actions.move'),

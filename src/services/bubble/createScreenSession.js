@@ -106,6 +106,9 @@ export function createScreenSession({ bubbleModule, translator, getRequest, onCh
       await translator.translateBlocks({
         ...state.pair,
         texts: blockIndexes.map((index) => state.blocks[index].text),
+        contextTexts: state.blocks
+          .filter((_, index) => state.results[index])
+          .map(({ text }) => text),
         feature: 'bubble',
         hasConsent: getRequest().hasConsent,
         signal,
