@@ -26,15 +26,15 @@ export const VOICE_SETS = {
  * session, and `output` (`{ play, stop }`) renders each one.
  */
 export function createFakeSynthesizer({ controls, session }, output) {
-  const networkVoiceIds = NETWORK_VOICES.map(({ id }) => id);
+  const localVoiceIds = LOCAL_VOICES.map(({ id }) => id);
   return {
     async listVoices() {
       const { voices } = VOICE_SETS[controls.getState().availableVoices ?? DEFAULT_VOICE_SET];
       return voices ?? new Promise(() => {});
     },
-    listNetworkVoiceIds: async () => networkVoiceIds,
+    listLocalVoiceIds: async () => localVoiceIds,
     play({ text, voice, rate, onStart }) {
-      const isNetworkVoice = networkVoiceIds.includes(voice.id);
+      const isNetworkVoice = !localVoiceIds.includes(voice.id);
       const utterance = { text, languageCode: voice.languageCode, rate, isNetworkVoice };
       session.setState(({ utterances = [] }) => ({ utterances: [...utterances, utterance] }));
       onStart();

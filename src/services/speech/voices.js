@@ -20,23 +20,23 @@ const CANTONESE_LOCALE_TAG = /^zh-(Hant-)?(HK|MO)$/i;
 
 /**
  * Resolves `{ voices, isComplete }` and never rejects. A voice counts as local only when the
- * platform has confirmed it, so a failed `listNetworkVoiceIds` marks every voice as a network voice.
+ * platform has confirmed it, so a failed `listLocalVoiceIds` marks every voice as a network voice.
  */
 export async function readVoices(synthesizer) {
   const readList = (list) => withTimeout(list, VOICE_LIST_TIMEOUT_MS).catch(() => null);
-  const [engineVoices, networkVoiceIds] = await Promise.all([
+  const [engineVoices, localVoiceIds] = await Promise.all([
     readList(synthesizer.listVoices()),
-    readList(synthesizer.listNetworkVoiceIds()),
+    readList(synthesizer.listLocalVoiceIds()),
   ]);
-  const networkVoiceIdSet = new Set(networkVoiceIds);
+  const localVoiceIdSet = new Set(localVoiceIds);
   const voices = (engineVoices ?? []).map((voice) => ({
     ...voice,
     languageCode: CANTONESE_LOCALE_TAG.test(voice.localeTag)
       ? 'yue'
       : resolveLanguageCode(voice.localeTag),
-    isNetwork: !networkVoiceIds || networkVoiceIdSet.has(voice.id),
+    isNetwork: !localVoiceIdSet.has(voice.id),
   }));
-  return { voices, isComplete: voices.length > 0 && Boolean(networkVoiceIds) };
+  return { voices, isComplete: voices.length > 0 && Boolean(localVoiceIds) };
 }
 
 /** Returns the best voice of `languageCode`: local first, then by region, then by quality. */

@@ -31,9 +31,10 @@ test('a missing TapglotVoices module is an error on Android and expected on iOS'
   requireNativeModule.mockImplementation((name) => {
     throw new Error(`Cannot find native module '${name}'`);
   });
-  await expect(speechSynthesizer.listNetworkVoiceIds()).rejects.toThrow('TapglotVoices');
+  await expect(speechSynthesizer.listLocalVoiceIds()).rejects.toThrow('TapglotVoices');
   jest.replaceProperty(Platform, 'OS', 'ios');
-  await expect(speechSynthesizer.listNetworkVoiceIds()).resolves.toEqual([]);
+  Speech.getAvailableVoicesAsync.mockResolvedValue([{ identifier: 'Thomas', language: 'fr-FR' }]);
+  await expect(speechSynthesizer.listLocalVoiceIds()).resolves.toEqual(['Thomas']);
 });
 
 test.each([

@@ -76,8 +76,8 @@ describe('network voices', () => {
   test.each([
     ['listVoices', 'rejects', createRejectedPromise, 'noVoice'],
     ['listVoices', 'hangs', createPendingPromise, 'noVoice'],
-    ['listNetworkVoiceIds', 'rejects', createRejectedPromise, 'consentRequired'],
-    ['listNetworkVoiceIds', 'hangs', createPendingPromise, 'consentRequired'],
+    ['listLocalVoiceIds', 'rejects', createRejectedPromise, 'consentRequired'],
+    ['listLocalVoiceIds', 'hangs', createPendingPromise, 'consentRequired'],
   ])('speaks nothing while %s %s, and recovers', async (method, _, failCall, expectedOutcome) => {
     const { speech, synthesizer, listUtterances } = await startSpeech();
     jest.spyOn(synthesizer, method).mockImplementationOnce(failCall);
@@ -87,6 +87,13 @@ describe('network voices', () => {
     expect(await outcome).toBe(expectedOutcome);
     expect(listUtterances()).toEqual([]);
     expect(await speech.speak(REQUEST)).toBe('done');
+  });
+
+  test('trusts no voice when the local list comes from another engine', async () => {
+    const { speech, synthesizer } = await startSpeech();
+    jest.spyOn(synthesizer, 'listLocalVoiceIds').mockResolvedValue(['other-engine-fr']);
+    await speech.refreshVoices();
+    expect(await speech.speak(REQUEST)).toBe('consentRequired');
   });
 
   test('notices a local voice that was removed while the app was in the background', async () => {

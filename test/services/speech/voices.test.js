@@ -5,7 +5,7 @@ const LOCALE_TAGS = ['zh-HK', 'zh-TW', 'zh-CN', 'iw-IL', 'in-ID', 'pt-PT', 'pt-B
 async function findLocaleTag(languageCode, { localeTags = LOCALE_TAGS, deviceLocaleTags } = {}) {
   const { voices } = await readVoices({
     listVoices: async () => localeTags.map((localeTag) => ({ id: localeTag, localeTag })),
-    listNetworkVoiceIds: async () => [],
+    listLocalVoiceIds: async () => localeTags,
   });
   return findBestVoice(voices, languageCode, deviceLocaleTags)?.localeTag;
 }
