@@ -51,15 +51,7 @@ function Overview({ phrasebook, navigation }) {
 function SearchResults({ phrasebook, query, navigation }) {
   const { t } = useTranslation();
   const { phrases, source, target } = phrasebook;
-  const phraseIndex = useMemo(
-    () =>
-      createPhraseIndex(
-        phrases,
-        (category, topic) =>
-          `${t(`phrasebook:categories.${category}`)} ${t(`phrasebook:topics.${topic}`)}`,
-      ),
-    [phrases, t],
-  );
+  const phraseIndex = useMemo(() => createPhraseIndex(phrases, t), [phrases, t]);
   const data = useMemo(() => searchPhrases(phraseIndex, query), [phraseIndex, query]);
   const title = t('phrasebook:phraseCount', { count: data.length });
   const translateQuery = () =>

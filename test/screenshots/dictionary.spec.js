@@ -11,6 +11,7 @@ test('dictionary', async ({ page, phone, captureScreen }) => {
   phone.expectedConsoleErrors.push(NO_ENTRY_CONSOLE_ERROR);
   await phone.launch();
   await phone.tap('Dictionary');
+  await expect(page.getByText('Look up any word')).toBeVisible();
   await captureScreen('dictionary-start');
   for (const [screenName, languageName, word] of [
     ['dictionary-long-word', 'French', 'bibliothèque'],
@@ -22,6 +23,7 @@ test('dictionary', async ({ page, phone, captureScreen }) => {
     await expect(getHeadword(page, word)).toBeVisible();
     await captureScreen(screenName);
     await phone.tap('Star');
+    await expect(phone.getButton('Remove star')).toBeVisible();
     await phone.tap('Clear search');
   }
   await captureScreen('dictionary-starred');

@@ -4,7 +4,7 @@ import { SAMPLE_ENTRIES } from '../../fakes/dictionary/createFakeDictionaryProvi
 import { SuggestionNotice } from '../translation/SuggestionNotice.js';
 import { useSessionValue } from '../useSimulator.js';
 
-const SUGGESTION_COUNT = 6;
+const SUGGESTION_COUNT = 4;
 const LANGUAGE_NAMES = [...SAMPLE_ENTRIES.keys()].map((code) => getLanguage(code).name).join(', ');
 
 function submitWord(word) {

@@ -6,6 +6,7 @@ import { ListGroupItem } from '../../design/ListGroup.js';
 import { ListRow } from '../../design/ListRow.js';
 import { NoticeCard } from '../../design/NoticeCard.js';
 import { SectionLabel } from '../../design/SectionLabel.js';
+import { Spinner } from '../../design/Spinner.js';
 import { SPACING } from '../../design/tokens.js';
 import { getLanguageName } from '../../i18n/languageNames.js';
 import { StarButton } from '../common/StarButton.js';
@@ -38,8 +39,8 @@ export function StarredWords({ starredWords, problemCode, onLookUp }) {
   );
 
   function renderEmptyState() {
-    if (isLoading) return null;
     if (problemCode) return <DictionaryProblem code={problemCode} />;
+    if (isLoading) return <Spinner label={t('loading')} style={styles.fill} />;
     if (error) return <DictionaryProblem code="starredUnavailable" onRetry={reload} />;
     return (
       <EmptyState
