@@ -7,9 +7,11 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo } from 'react';
+import { useSelector } from 'react-redux';
 import { useReducedMotion } from '../design/useReducedMotion.js';
 import { useTheme } from '../design/useTheme.js';
 import { useSettingsSaveWarning } from '../hooks/useSettingsSaveWarning.js';
+import { OnboardingScreen } from '../screens/OnboardingScreen.js';
 import { STACK_ROUTES, TAB_ROUTES } from './routes.js';
 import { TabBar } from './TabBar.js';
 import { useDeepLinks } from './useDeepLinks.js';
@@ -33,6 +35,7 @@ function TabNavigator() {
 export function RootNavigator() {
   const { colors, isDark } = useTheme();
   const isMotionReduced = useReducedMotion();
+  const isOnboardingComplete = useSelector((state) => state.settings.isOnboardingComplete);
   const navigationRef = useNavigationContainerRef();
   const navigationTheme = useMemo(
     () => ({
@@ -52,9 +55,15 @@ export function RootNavigator() {
     >
       <StatusBar style={isDark ? 'light' : 'dark'} />
       <Stack.Navigator
+        initialRouteName={isOnboardingComplete ? 'Tabs' : 'Onboarding'}
         screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen
+          name="Onboarding"
+          component={OnboardingScreen}
+          getId={({ params }) => String(params?.stepIndex)}
+        />
         {STACK_ROUTES.map((route) => (
           <Stack.Screen key={route.name} {...route} />
         ))}

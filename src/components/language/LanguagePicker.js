@@ -45,7 +45,14 @@ function useLanguageSections({ query, hasAuto, featured }) {
   return sections.filter((section) => section.data.length > 0);
 }
 
-function LanguageList({ selectedCode, hasAuto, hasPackActions = true, featured, onSelect }) {
+function LanguageList({
+  selectedCode,
+  hasAuto,
+  hasPackActions = true,
+  featured,
+  onSelect,
+  onClose,
+}) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const sections = useLanguageSections({ query, hasAuto, featured });
@@ -78,6 +85,7 @@ function LanguageList({ selectedCode, hasAuto, hasPackActions = true, featured, 
             isSelected={item.code === selectedCode}
             hasPackAction={hasPackActions}
             onSelect={onSelect}
+            onNavigate={onClose}
           />
         )}
         ListEmptyComponent={
@@ -104,7 +112,7 @@ export function LanguagePicker({ isVisible, title, onSelect, onClose, ...listPro
   };
   return (
     <BottomSheet isFullHeight isVisible={isVisible} title={title} onClose={onClose}>
-      <LanguageList onSelect={selectLanguage} {...listProps} />
+      <LanguageList onSelect={selectLanguage} onClose={onClose} {...listProps} />
     </BottomSheet>
   );
 }

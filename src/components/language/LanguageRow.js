@@ -6,7 +6,7 @@ import { RADIUS, SPACING } from '../../design/tokens.js';
 import { useTheme } from '../../design/useTheme.js';
 import { PackActionButton } from '../packs/PackActionButton.js';
 
-export function LanguageRow({ option, isSelected, hasPackAction, onSelect }) {
+export function LanguageRow({ option, isSelected, hasPackAction, onSelect, onNavigate }) {
   const { colors } = useTheme();
   const { code, name, nativeName } = option;
   return (
@@ -26,7 +26,9 @@ export function LanguageRow({ option, isSelected, hasPackAction, onSelect }) {
         onPress={() => onSelect(code)}
         style={styles.option}
       />
-      {hasPackAction && code !== AUTO_LANGUAGE && <PackActionButton languageCode={code} />}
+      {hasPackAction && code !== AUTO_LANGUAGE && (
+        <PackActionButton languageCode={code} onNavigate={onNavigate} />
+      )}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSelector, createSlice } from '@reduxjs/toolkit';
 
 export const PERMISSION_NAMES = ['overlay', 'screenReading', 'keyboard', 'camera', 'microphone'];
 
@@ -15,3 +15,8 @@ const permissionsSlice = createSlice({
 
 export const { setPermissionStatus } = permissionsSlice.actions;
 export const permissionsReducer = permissionsSlice.reducer;
+
+export const selectAvailablePermissionNames = createSelector(
+  [(state) => state.permissions],
+  (statuses) => PERMISSION_NAMES.filter((name) => statuses[name] !== 'unavailable'),
+);
