@@ -14,6 +14,7 @@ import { SearchField } from '../design/SearchField.js';
 import { Text } from '../design/Text.js';
 import { SPACING } from '../design/tokens.js';
 import { usePhrasebook } from '../hooks/phrasebook/usePhrasebook.js';
+import { listLanguageOptions } from '../i18n/listLanguageOptions.js';
 import { createPhraseIndex, searchPhrases } from '../services/phrasebook/searchPhrases.js';
 
 function Overview({ phrasebook, navigation }) {
@@ -80,8 +81,23 @@ function SearchResults({ phrasebook, query, navigation }) {
   );
 }
 
+function useBundledLanguages() {
+  const { t, i18n } = useTranslation();
+  return useMemo(
+    () => ({
+      title: t('phrasebook:bundled'),
+      hasPackActions: false,
+      languageCodes: listLanguageOptions(t, i18n.language)
+        .map(({ code }) => code)
+        .filter((code) => PHRASEBOOK_LANGUAGE_CODES.includes(code)),
+    }),
+    [i18n.language, t],
+  );
+}
+
 export function PhrasebookScreen({ navigation }) {
   const { t } = useTranslation();
+  const bundledLanguages = useBundledLanguages();
   const phrasebook = usePhrasebook();
   const [searchText, setSearchText] = useState('');
   const query = useDeferredValue(searchText.trim());
@@ -89,10 +105,7 @@ export function PhrasebookScreen({ navigation }) {
   return (
     <Screen title={t('tabs.Phrasebook')} layout="fixed">
       <View style={styles.controls}>
-        <LanguagePairControl
-          feature="phrasebook"
-          featured={{ title: t('phrasebook:bundled'), languageCodes: PHRASEBOOK_LANGUAGE_CODES }}
-        />
+        <LanguagePairControl feature="phrasebook" featured={bundledLanguages} />
         <SearchField
           label={t('phrasebook:search')}
           value={searchText}

@@ -6,7 +6,7 @@ const MAX_SUFFIX_LENGTH = 2;
 
 // Hyphens and invisible characters join, so "wifi" finds "Wi-Fi". Other punctuation separates.
 function normalizePhraseText(text) {
-  return normalizeSearchText(text.replace(/[\p{Pd}\p{Cf}]/gu, '').replace(/\p{P}/gu, ' '));
+  return normalizeSearchText(text.replace(/[\p{Pd}\p{Cf}]/gu, '').replace(/[\p{P}\p{Cc}]/gu, ' '));
 }
 
 /** Indexes both texts of each phrase, and the titles that `t` gives its category and topic. */
