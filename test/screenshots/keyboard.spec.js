@@ -24,6 +24,14 @@ test('keyboard', async ({ page, phone, captureScreen }) => {
   await captureState('empty', 'Insert');
   await page.keyboard.type('thank you');
   await captureState('preview', 'On-device');
+  const portraitSize = page.viewportSize();
+  await page.setViewportSize({ width: 780, height: 422 });
+  await page.getByRole('log').focus();
+  await focusMessageField(page);
+  await captureState('landscape', 'On-device');
+  await page.setViewportSize(portraitSize);
+  await page.getByRole('log').focus();
+  await focusMessageField(page);
   await holdKey(page, 'o');
   await captureState('accents', 'ø');
   await page.mouse.up();

@@ -42,6 +42,7 @@ function Keyboard({ field, viewModel, definition: storedDefinition }) {
       className="keyboard"
       aria-label={i18n.t('keyboard:service.label')}
       data-keys={hasKeys}
+      data-landscape={field.isLandscape}
       style={{ backgroundColor: theme.backgroundColor }}
       onMouseDown={(event) => event.preventDefault()}
     >

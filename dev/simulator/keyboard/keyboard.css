@@ -1,4 +1,6 @@
 .keyboard {
+  --row-height: 54px;
+  --strip-height: 136px;
   position: absolute;
   inset: auto 0 0;
   display: flex;
@@ -8,9 +10,14 @@
   user-select: none;
 }
 
+.keyboard[data-landscape='true'] {
+  --row-height: 38px;
+  --strip-height: 96px;
+}
+
 /* The height of the compose strip and the keys, which the language picker replaces. */
 .keyboard[data-keys='false'] {
-  height: 366px;
+  height: calc(var(--strip-height) + 4 * var(--row-height) + 14px);
   padding-bottom: 0;
 }
 
@@ -21,7 +28,7 @@
 
 .keyboard-row {
   position: relative;
-  height: 54px;
+  height: var(--row-height);
 }
 
 .keyboard-key {

@@ -2,7 +2,7 @@ import {
   describeTranslationError,
   getDownloadableLanguageCodes,
 } from '../../i18n/describeTranslationError.js';
-import { formatLanguageList } from '../../i18n/languageNames.js';
+import { getLanguageName } from '../../i18n/languageNames.js';
 
 /**
  * Returns the `message` for a failed preview and the `buttons` that resolve it.
@@ -21,7 +21,10 @@ export function describeFailure({ error, isIncognito, isOnlineAllowed, t }) {
   const allowOnline =
     !isOnlineAllowed && !isIncognito && createLink('keyboard:allowOnline', 'settings', 'keyboard');
   const download = languageCodes.length > 0 && {
-    label: t('keyboard:download', { language: formatLanguageList(languageCodes, t) }),
+    label:
+      languageCodes.length > 1
+        ? t('keyboard:downloadBoth')
+        : t('keyboard:download', { language: getLanguageName(languageCodes[0], t) }),
     action: { type: 'downloadPacks', languageCodes },
   };
   const buttonsByCode = {
