@@ -1,10 +1,20 @@
-import { Text as NativeText } from 'react-native';
-import { isRightToLeft } from '../data/languages.js';
-import { TYPOGRAPHY } from './tokens.js';
+import { useContext } from 'react';
+import { I18nContext } from 'react-i18next';
+import { Text as NativeText, StyleSheet } from 'react-native';
+import { getLanguage, isRightToLeft } from '../data/languages.js';
+import { FONT_FAMILIES, TYPOGRAPHY } from './tokens.js';
 import { useTheme } from './useTheme.js';
 
 const SECONDARY_VARIANTS = ['secondary', 'caption', 'sectionLabel'];
-const RIGHT_TO_LEFT_STYLE = { writingDirection: 'rtl', textAlign: 'right' };
+const NUNITO_SCRIPTS = ['Latn', 'Cyrl'];
+
+/** Nunito's weight is in its family name, so fallback glyphs of other scripts would not be bold. */
+function needsSystemBold(variant, languageCode) {
+  const script = getLanguage(languageCode)?.script ?? NUNITO_SCRIPTS[0];
+  return (
+    TYPOGRAPHY[variant].fontFamily !== FONT_FAMILIES.regular && !NUNITO_SCRIPTS.includes(script)
+  );
+}
 
 /**
  * @param variant A key of TYPOGRAPHY.
@@ -13,6 +23,7 @@ const RIGHT_TO_LEFT_STYLE = { writingDirection: 'rtl', textAlign: 'right' };
  */
 export function Text({ variant = 'body', color, languageCode, style, ...props }) {
   const { colors } = useTheme();
+  const { i18n } = useContext(I18nContext);
   const defaultColor = SECONDARY_VARIANTS.includes(variant) ? 'textSecondary' : 'textPrimary';
   return (
     <NativeText
@@ -20,10 +31,16 @@ export function Text({ variant = 'body', color, languageCode, style, ...props })
       style={[
         TYPOGRAPHY[variant],
         { color: colors[color ?? defaultColor] },
-        isRightToLeft(languageCode) && RIGHT_TO_LEFT_STYLE,
+        needsSystemBold(variant, languageCode ?? i18n.language) && styles.systemBold,
+        isRightToLeft(languageCode) && styles.rightToLeft,
         style,
       ]}
       {...props}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  systemBold: { fontFamily: 'System', fontWeight: '700' },
+  rightToLeft: { writingDirection: 'rtl', textAlign: 'right' },
+});
