@@ -1,7 +1,6 @@
 import { createBubbleAdapters } from './bubble/createBubbleAdapters.js';
 import { createCameraAdapters } from './camera/createCameraAdapters.js';
 import { createConversationAdapters } from './conversation/createConversationAdapters.js';
-import { createDictionaryAdapters } from './dictionary/createDictionaryAdapters.js';
 import { createHistoryAdapters } from './history/createHistoryAdapters.js';
 import { createKeyboardAdapters } from './keyboard/createKeyboardAdapters.js';
 import { createModelsAdapters } from './models/createModelsAdapters.js';
@@ -21,7 +20,6 @@ const ADAPTER_FACTORIES = [
   createTranslationAdapters,
   createHistoryAdapters,
   createSpeechAdapters,
-  createDictionaryAdapters,
   createCameraAdapters,
   createConversationAdapters,
   createBubbleAdapters,

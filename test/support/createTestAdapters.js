@@ -4,7 +4,6 @@ import { createFakeSystemAdapters } from '../../dev/fakes/createFakeSystemAdapte
 import { createTestBubbleAdapters } from './adapters/bubble.js';
 import { createTestCameraAdapters } from './adapters/camera.js';
 import { createTestConversationAdapters } from './adapters/conversation.js';
-import { createTestDictionaryAdapters } from './adapters/dictionary.js';
 import { createTestHistoryAdapters } from './adapters/history.js';
 import { createTestKeyboardAdapters } from './adapters/keyboard.js';
 import { createTestModelsAdapters } from './adapters/models.js';
@@ -19,7 +18,6 @@ const ADAPTER_FACTORIES = [
   createTestTranslationAdapters,
   createTestHistoryAdapters,
   createTestSpeechAdapters,
-  createTestDictionaryAdapters,
   createTestCameraAdapters,
   createTestConversationAdapters,
   createTestBubbleAdapters,

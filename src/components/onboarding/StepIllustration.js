@@ -6,7 +6,7 @@ import { IconTile } from '../../design/IconTile.js';
 import { Text } from '../../design/Text.js';
 import { RADIUS, SPACING } from '../../design/tokens.js';
 
-const ICONS = { languages: 'language', keyboard: 'keypad', travel: 'camera' };
+const ICONS = { languages: 'language', bubble: 'scan', keyboard: 'keypad', travel: 'camera' };
 
 /** A decorative before-and-after sample of the feature that `stepName` introduces. */
 export function StepIllustration({ stepName }) {
