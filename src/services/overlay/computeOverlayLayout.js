@@ -5,6 +5,7 @@ import { createLayoutSpace, INK_MARGIN } from './createLayoutSpace.js';
 import {
   fitFontSize,
   inferFontSize,
+  MAX_LINE_HEIGHT_RATIO,
   MIN_FONT_SIZE_SP,
   MIN_LINE_HEIGHT_RATIO,
 } from './fitFontSize.js';
@@ -12,7 +13,7 @@ import { clamp, getHeight, getWidth, uniteRects } from './geometry.js';
 import { selectBoxColors } from './selectBoxColors.js';
 import { breakIntoLines, getMaxLineWidth, getMaxSegmentWidth, wrapText } from './wrapText.js';
 
-const MAX_LINE_HEIGHT_RATIO = 1.4;
+const BOLD_WIDTH_RATIO = 1.08;
 const MAX_ADDED_LINE_COUNT = 3;
 
 // Wrapped lines are not filled to their ends.
@@ -21,6 +22,10 @@ const WRAP_WIDTH_MARGIN = 1.15;
 // Horizontal text looks larger than a column of the same font size.
 const VERTICAL_FONT_SIZE_RATIO = 0.85;
 const GROWTH_START_SHARES = { left: 0, center: 0.5, right: 1 };
+
+function applyBoldWidths(measured) {
+  return { ...measured, widths: measured.widths.map((width) => width * BOLD_WIDTH_RATIO) };
+}
 
 function countLines(bounds, fontSize) {
   return Math.max(1, Math.floor(getHeight(bounds) / (fontSize * MIN_LINE_HEIGHT_RATIO) + 1e-4));
@@ -34,14 +39,16 @@ function estimateWidth(measured, lineCount) {
 }
 
 /** Shrinks the font to `minSize`, then grows the region. Returns `{ bounds, fontSize }`. */
-function fitText({ blockIndex, measured, maxSize, padding, alignment }, context) {
+function fitText({ blockIndex, availableWidth, measured, maxSize, padding, alignment }, context) {
   const { space, minSize, maxWidthRatio, textExtent } = context;
   const startShare = GROWTH_START_SHARES[alignment];
   let bounds = space.getRegion(blockIndex);
   const getWidthAt = (size) =>
     estimateWidth(measured, countLines(bounds, size)) * size + 2 * padding;
 
-  if (maxWidthRatio > 1) {
+  if (availableWidth) {
+    bounds = space.growWidth(blockIndex, Math.min(getWidthAt(maxSize), availableWidth), startShare);
+  } else if (maxWidthRatio > 1) {
     const width = Math.min(getWidthAt(maxSize), getWidth(bounds) * maxWidthRatio);
     bounds = space.growWidth(blockIndex, width, startShare, textExtent);
   }
@@ -70,7 +77,7 @@ function createBox({ block, blockIndex, measured, sourceSize, colors }, context)
   const preferredSize = sourceSize * (block.isVertical ? VERTICAL_FONT_SIZE_RATIO : 1);
   const maxSize = Math.max(preferredSize, context.minSize);
   const { bounds, fontSize } = fitText(
-    { blockIndex, measured, maxSize, padding, alignment },
+    { blockIndex, availableWidth: block.availableWidth, measured, maxSize, padding, alignment },
     context,
   );
   const { lines, isTruncated } = breakIntoLines(
@@ -78,16 +85,22 @@ function createBox({ block, blockIndex, measured, sourceSize, colors }, context)
     (getWidth(bounds) - 2 * padding) / fontSize,
     countLines(bounds, fontSize),
   );
+  const lineHeight = clamp(
+    getHeight(bounds) / lines.length,
+    fontSize * MIN_LINE_HEIGHT_RATIO,
+    fontSize * MAX_LINE_HEIGHT_RATIO,
+  );
+  const freeHeight = getHeight(bounds) - lines.length * lineHeight;
+  // A paragraph that has become shorter stays next to its heading.
+  const isTopAligned = block.textLineHeight && alignment !== 'center' && freeHeight > fontSize / 2;
   return {
     blockIndex,
     bounds,
     lines,
     fontSize,
-    lineHeight: clamp(
-      getHeight(bounds) / lines.length,
-      fontSize * MIN_LINE_HEIGHT_RATIO,
-      fontSize * MAX_LINE_HEIGHT_RATIO,
-    ),
+    lineHeight,
+    textTop: bounds.top + (isTopAligned ? 0 : freeHeight / 2),
+    isBold: Boolean(block.isHeading),
     padding,
     alignment,
     isRightToLeft: context.isRightToLeft,
@@ -99,7 +112,7 @@ function createBox({ block, blockIndex, measured, sourceSize, colors }, context)
 
 /**
  * Resolves `previousBoxes` plus a box for each other block that has an entry in `translations`, with
- * one `measureText` and one `sampleColors` call. A block can bring its own `pixels` instead.
+ * one `measureText` and one `sampleColors` call. A block can bring a thumbnail's `pixels` instead.
  *
  * With `maxWidthRatio` above 1, a box widens by up to that factor before its font shrinks, within the
  * extent of all the text: on a photo, that is the known part of the paper.
@@ -151,14 +164,15 @@ export async function computeOverlayLayout({
   const newBoxes = newIndexes.map((blockIndex, sampleIndex) => {
     const block = blocks[blockIndex];
     const pixels = block.pixels ?? samples?.[sampleIndex];
+    const getMeasured = (text) =>
+      block.isHeading ? applyBoldWidths(measuredTexts.get(text)) : measuredTexts.get(text);
     return createBox(
       {
         block,
         blockIndex,
-        measured: measuredTexts.get(translations[blockIndex].trim()),
-        sourceSize:
-          block.fontSize || inferFontSize(measuredTexts.get(block.text), block, fontScale),
-        colors: pixels?.length ? selectBoxColors(pixels) : fallbackColors,
+        measured: getMeasured(translations[blockIndex].trim()),
+        sourceSize: block.fontSize || inferFontSize(getMeasured(block.text), block, fontScale),
+        colors: pixels?.length ? selectBoxColors(pixels, pixels === block.pixels) : fallbackColors,
       },
       context,
     );

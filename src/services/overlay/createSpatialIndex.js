@@ -1,9 +1,14 @@
 import { getHeight, getWidth } from './geometry.js';
 
+// Text is wider than it is tall.
+const CELL_ASPECT_RATIO = 4;
+
 /** A uniform grid over `area` for about `itemCount` items, each of which has `bounds`. */
 export function createSpatialIndex(area, itemCount) {
-  const columnCount = Math.ceil(Math.sqrt(itemCount + 1) / 3);
-  const rowCount = columnCount * 6;
+  const cellCount = itemCount / 2 + 1;
+  const gridRatio = getWidth(area) / getHeight(area) / CELL_ASPECT_RATIO;
+  const columnCount = Math.ceil(Math.min(Math.sqrt(cellCount * gridRatio), cellCount)) || 1;
+  const rowCount = Math.ceil(cellCount / columnCount);
   const columnScale = columnCount / getWidth(area);
   const rowScale = rowCount / getHeight(area);
   const cells = new Array(columnCount * rowCount);

@@ -1,4 +1,5 @@
 import { AppError } from '../../utils/AppError.js';
+import { applyTextBounds } from './applyTextBounds.js';
 import {
   createRect,
   getArea,
@@ -27,14 +28,17 @@ function listOpaqueWindows({ screen, windows }) {
   return windows.filter(({ type, bounds }) => type !== 'system' || getArea(bounds) <= maxBarArea);
 }
 
-function createBlock({ text, kind, node }, bounds) {
+function createBlock({ text, kind, node, parent, alignment, availableWidth }, bounds) {
   return {
     text: text.replace(UNDRAWN_CHARACTERS, '').replace(/ {2,}/g, ' ').trim(),
     bounds,
     source: 'node',
     fontSize: node.fontSize,
-    alignment: kind === 'button' ? 'center' : undefined,
-    isControl: kind === 'button' || kind === 'field',
+    textLineHeight: node.textLineHeight,
+    availableWidth,
+    alignment: kind === 'button' ? 'center' : alignment,
+    isControl: (kind === 'button' || kind === 'field') && !node.textBounds,
+    isHeading: Boolean(node.isHeading || parent.node?.isHeading),
   };
 }
 
@@ -47,7 +51,10 @@ function extractWindowBlocks(window, coveringWindows, screen) {
     area,
   );
   const minimumSize = MIN_READABLE_SIZE_SP * screen.fontScale;
-  return joinInlineText(removeCoveredText(textElements, elements, area)).flatMap((element) => {
+  const visibleElements = removeCoveredText(textElements, elements, area).map((element) =>
+    applyTextBounds(element, screen.fontScale),
+  );
+  return joinInlineText(visibleElements).flatMap((element) => {
     const bounds = coveringWindows.reduce(
       (remainder, cover) => remainder && clipCoveredBounds(remainder, cover.bounds),
       element.bounds,

@@ -3,6 +3,7 @@ import { getMaxLineWidth, getMaxSegmentWidth, wrapText } from './wrapText.js';
 
 export const MIN_FONT_SIZE_SP = 11;
 export const MIN_LINE_HEIGHT_RATIO = 1.15;
+export const MAX_LINE_HEIGHT_RATIO = 1.45;
 
 const SEARCH_STEP_COUNT = 5;
 const BODY_FONT_SIZE_SP = 16;
@@ -31,8 +32,20 @@ export function fitFontSize(measured, { width, height, minSize, maxSize }) {
   return lower;
 }
 
-/** Estimates the font size of a node, which reports only its text and its padded `bounds`. */
-export function inferFontSize(measuredSource, { bounds, isControl }, fontScale) {
+/** `bounds` hold only the text here, so the width of a single line refines the estimate. */
+function inferFromLineHeight(measuredSource, bounds, textLineHeight) {
+  if (getHeight(bounds) > textLineHeight * 1.5) return textLineHeight / NODE_LINE_HEIGHT_RATIO;
+  const size = getWidth(bounds) / getMaxLineWidth(wrapText(measuredSource, Infinity));
+  return clamp(
+    size,
+    textLineHeight / MAX_LINE_HEIGHT_RATIO,
+    textLineHeight / MIN_LINE_HEIGHT_RATIO,
+  );
+}
+
+/** Estimates the font size of a node that does not report one. Its `bounds` can include padding. */
+export function inferFontSize(measuredSource, { bounds, isControl, textLineHeight }, fontScale) {
+  if (textLineHeight) return inferFromLineHeight(measuredSource, bounds, textLineHeight);
   const width = getWidth(bounds) / fontScale;
   const height = getHeight(bounds) / fontScale;
   const paragraphs = wrapText(measuredSource, Infinity);

@@ -1,10 +1,14 @@
 import { colord, extend } from 'colord';
 import a11yPlugin from 'colord/plugins/a11y';
+import { clamp } from './geometry.js';
 
 extend([a11yPlugin]);
 
-export const MIN_CONTRAST_RATIO = 4.5;
+const MIN_CONTRAST_RATIO = 4.5;
 const MIN_INK_CHROMA = 40;
+const DARKEST_PRINT = 28;
+const MAX_INK_GAIN = 5;
+const CHANNELS = ['r', 'g', 'b'];
 const NEUTRAL_TEXT_COLORS = ['#1b1b1b', '#ffffff'];
 
 // Keeps the three high bits of each channel, so that noise and gradients count as one colour.
@@ -13,8 +17,8 @@ const BUCKET_MASK = 0xe0e0e0;
 const toRgb = (pixel) => ({ r: (pixel >> 16) & 255, g: (pixel >> 8) & 255, b: pixel & 255 });
 const sumChannels = (pixel) => ((pixel >> 16) & 255) + ((pixel >> 8) & 255) + (pixel & 255);
 
-/** The median pixel of the most frequent bucket. */
-function findBackgroundPixel(pixels) {
+/** The pixels of the most frequent bucket, from dark to light. */
+function findBackgroundPixels(pixels) {
   const buckets = new Map();
   let largestBucket = [];
   for (let index = 0; index < pixels.length; index += 1) {
@@ -23,32 +27,57 @@ function findBackgroundPixel(pixels) {
     if (!bucket) buckets.set(key, (bucket = []));
     if (bucket.push(pixels[index] & 0xffffff) > largestBucket.length) largestBucket = bucket;
   }
-  return Int32Array.from(largestBucket).sort()[largestBucket.length >> 1];
+  return new Int32Array(largestBucket).sort();
 }
 
-function findInkPixel(pixels, backgroundPixel) {
+/** The pixel furthest from the background, its signed distance, and how often it occurs. */
+function findInk(pixels, backgroundPixel) {
   const backgroundSum = sumChannels(backgroundPixel);
-  let inkPixel = backgroundPixel;
-  let maxDistance = 0;
+  let ink = { pixel: backgroundPixel, distance: 0, count: 0 };
   for (let index = 0; index < pixels.length; index += 1) {
-    if (((pixels[index] ^ backgroundPixel) & BUCKET_MASK) === 0) continue;
-    const distance = Math.abs(sumChannels(pixels[index]) - backgroundSum);
-    if (distance > maxDistance) {
-      inkPixel = pixels[index];
-      maxDistance = distance;
-    }
+    const pixel = pixels[index];
+    if (((pixel ^ backgroundPixel) & BUCKET_MASK) === 0) continue;
+    const distance = sumChannels(pixel) - backgroundSum;
+    if (pixel === ink.pixel) ink.count += 1;
+    else if (Math.abs(distance) > Math.abs(ink.distance)) ink = { pixel, distance, count: 1 };
   }
-  return inkPixel;
+  return ink;
 }
 
-/** Returns the background and text colours for sampled `pixels`, at MIN_CONTRAST_RATIO or more. */
-export function selectBoxColors(pixels) {
-  const backgroundPixel = findBackgroundPixel(pixels);
-  const background = colord(toRgb(backgroundPixel));
-  // A grey sample is usually the antialiased edge of black or white text.
-  const ink = toRgb(findInkPixel(pixels, backgroundPixel));
+/** Moves a blend of ink and paper away from the paper until one channel is as strong as print. */
+function restoreInk(blend, paper) {
+  const getLimit = (channel) => {
+    const difference = blend[channel] - paper[channel];
+    return (
+      Math.abs(((difference < 0 ? DARKEST_PRINT : 255) - paper[channel]) / difference) || Infinity
+    );
+  };
+  const factor = clamp(Math.min(...CHANNELS.map(getLimit)), 1, MAX_INK_GAIN);
+  return Object.fromEntries(
+    CHANNELS.map((channel) => [
+      channel,
+      paper[channel] + (blend[channel] - paper[channel]) * factor,
+    ]),
+  );
+}
+
+/**
+ * Returns the background and text colours for sampled `pixels`, at MIN_CONTRAST_RATIO or more.
+ * `isBlurred` says that they come from a thumbnail, in which no pixel is pure ink.
+ */
+export function selectBoxColors(pixels, isBlurred) {
+  const backgroundPixels = findBackgroundPixels(pixels);
+  const getQuantile = (share) => backgroundPixels[Math.floor(backgroundPixels.length * share)];
+  const { pixel, distance, count } = findInk(pixels, getQuantile(0.5));
+  // The edges of glyphs tint the background's samples towards the ink.
+  const paper = toRgb(getQuantile(distance < 0 ? 0.8 : 0.2));
+  const ink = isBlurred ? restoreInk(toRgb(pixel), paper) : toRgb(pixel);
+
+  // A grey that occurs once is usually the antialiased edge of black or white text.
   const chroma = Math.max(ink.r, ink.g, ink.b) - Math.min(ink.r, ink.g, ink.b);
-  const inkColors = chroma >= MIN_INK_CHROMA ? [colord(ink).toHex()] : [];
+  const isSolid = !isBlurred && count > 1;
+  const inkColors = isSolid || chroma >= MIN_INK_CHROMA ? [colord(ink).toHex()] : [];
+  const background = colord(paper);
   // Black has the minimum ratio on every colour on which white lacks it.
   const textColor =
     [...inkColors, ...NEUTRAL_TEXT_COLORS].find(

@@ -79,6 +79,16 @@ describe('fitting', () => {
   });
 });
 
+test('keeps the size and weight of a heading, and its first line in place', async () => {
+  const heading = createBlock([20, 100, 300, 68], {
+    fontSize: undefined,
+    textLineHeight: 34,
+    isHeading: true,
+  });
+  const [box] = await computeLayout([heading], ['Night train']);
+  expect(box).toMatchObject({ isBold: true, textTop: 100, fontSize: expect.closeTo(26, 0) });
+});
+
 test('never starts a Japanese line with closing punctuation, and keeps line breaks', async () => {
   const [box] = await computeLayout([createBlock([0, 30, 32, 200])], ['こんにち。は\n元気'], {
     targetLang: 'ja',

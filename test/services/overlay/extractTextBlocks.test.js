@@ -222,3 +222,13 @@ test('requests OCR for a titled picture, and merges only the text that is pixels
   ];
   expect(listTexts(mergeOcrBlocks([title], ocrBlocks))).toEqual(['Chapitre 3', 'Balloon']);
 });
+
+test.each([
+  ['a padded chip', [70, 110, 80, 20], { alignment: 'center', availableWidth: 176 }],
+  ['a wide row', [10, 110, 80, 20], { alignment: undefined, availableWidth: 200 }],
+  ['a trailing value', [130, 110, 80, 20], { alignment: 'right', availableWidth: 200 }],
+])('narrows %s to its characters', (_title, textFrame, expectedBlock) => {
+  const props = { textBounds: toRect(textFrame), textLineHeight: 20 };
+  const [block] = extractBlocks(createTextView('Nouveau', [10, 100, 200, 40], props));
+  expect(block).toMatchObject({ ...expectedBlock, bounds: { top: 110, bottom: 130 } });
+});
