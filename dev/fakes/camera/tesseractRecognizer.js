@@ -20,6 +20,7 @@ const SCRIPT_LANGUAGES = {
 const MIN_CONFIDENCE = 0.6;
 const MIN_SHORT_LINE_CONFIDENCE = 0.88;
 const CROP_MARGIN = 16;
+const MIN_DESCENT_RATIO = 0.33;
 
 const workers = new Map();
 
@@ -41,23 +42,20 @@ function getWorker(language) {
 
 /** Tesseract's boxes are upright and its word heights unreliable, so corners follow the baseline. */
 function convertLine(line) {
-  const { baseline, bbox: lineBox } = line;
+  const { baseline, rowAttributes, bbox: lineBox } = line;
   const [run, rise] = [baseline.x1 - baseline.x0, baseline.y1 - baseline.y0];
   const slope = Math.abs(rise) < run ? rise / run : 0;
-  const drop = (lineBox.x1 - lineBox.x0) * slope;
-  const height = lineBox.y1 - lineBox.y0 - Math.abs(drop);
-  const createCorner = (x, depth) => ({
-    x,
-    y: lineBox.y0 + Math.max(-drop, 0) + (x - lineBox.x0) * slope + depth,
-  });
+  const ascent = rowAttributes.rowHeight - Math.abs(rowAttributes.descenders);
+  const descent = Math.max(Math.abs(rowAttributes.descenders), ascent * MIN_DESCENT_RATIO);
+  const createCorner = (x, depth) => ({ x, y: baseline.y0 + (x - baseline.x0) * slope + depth });
   const convertItem = ({ text, bbox: { x0, x1 } }) => ({
     text: text.trim(),
     bounds: { left: x0, top: lineBox.y0, right: x1, bottom: lineBox.y1 },
     corners: [
-      createCorner(x0, 0),
-      createCorner(x1, 0),
-      createCorner(x1, height),
-      createCorner(x0, height),
+      createCorner(x0, -ascent),
+      createCorner(x1, -ascent),
+      createCorner(x1, descent),
+      createCorner(x0, descent),
     ],
   });
   return {

@@ -14,9 +14,7 @@ export function CameraPreview({ ref, isTorchOn, onReady, onError }) {
   useImperativeHandle(ref, () => {
     let lastCapture = Promise.resolve();
     async function takePicture() {
-      const { uri, width, height } = await cameraRef.current.takePictureAsync({
-        ...PICTURE_OPTIONS,
-      });
+      const { uri, width, height } = await cameraRef.current.takePictureAsync(PICTURE_OPTIONS);
       return { uri, width, height };
     }
     // iOS rejects a capture while another is in progress, as when Freeze interrupts the live view.

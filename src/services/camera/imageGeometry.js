@@ -1,6 +1,6 @@
 // A photo's text is rarely level. Grouping and layout work in "text space": the image turned about
 // its centre until most of its text is horizontal. The overlay is drawn turned back by `angle`.
-import { createRect, getWidth, uniteRects } from '../overlay/geometry.js';
+import { createRect, getWidth } from '../overlay/geometry.js';
 import { isVerticalLine } from '../overlay/ocrLines.js';
 
 const QUARTER_TURN = Math.PI / 2;
@@ -10,16 +10,18 @@ const MIN_ANGLE_CHANGE = 0.006;
 
 /** The bounds in text space of the image `points`. */
 function straightenPoints(points, { width, height }, angle) {
-  const [cosine, sine] = [Math.cos(angle), Math.sin(angle)];
-  return points
-    .map((point) => {
-      const offsetX = point.x - width / 2;
-      const offsetY = point.y - height / 2;
-      const x = width / 2 + offsetX * cosine + offsetY * sine;
-      const y = height / 2 - offsetX * sine + offsetY * cosine;
-      return { left: x, top: y, right: x, bottom: y };
-    })
-    .reduce(uniteRects);
+  const cosine = Math.cos(angle);
+  const sine = Math.sin(angle);
+  const centerX = width / 2;
+  const centerY = height / 2;
+  const xValues = points.map(({ x, y }) => centerX + (x - centerX) * cosine + (y - centerY) * sine);
+  const yValues = points.map(({ x, y }) => centerY - (x - centerX) * sine + (y - centerY) * cosine);
+  return {
+    left: Math.min(...xValues),
+    top: Math.min(...yValues),
+    right: Math.max(...xValues),
+    bottom: Math.max(...yValues),
+  };
 }
 
 /** The bounds in text space of an image rectangle. A negated `angle` converts the other way. */

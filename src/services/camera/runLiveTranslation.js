@@ -11,7 +11,7 @@ import { trackBlocks } from './trackBlocks.js';
 
 const FRAME_DELAY_MS = 200;
 const MAX_CONSECUTIVE_FAILURE_COUNT = 4;
-const THUMBNAIL_SIZE = 96;
+const THUMBNAIL_SIZE = 128;
 
 // Colours are sampled again at this interval, because the exposure adapts.
 const COLOR_FRAME_INTERVAL = 4;

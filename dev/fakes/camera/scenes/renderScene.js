@@ -20,6 +20,7 @@ async function drawScene(sceneId) {
   context.translate(canvas.width / 2, canvas.height / 2);
   context.rotate((angleDegrees * Math.PI) / 180);
   context.translate(-canvas.width / 2, -canvas.height / 2);
+  context.wordSpacing = '3px';
   for (const { text, x, y, size, family, color, align = 'center' } of texts) {
     Object.assign(context, { font: `${size}px "${family}"`, fillStyle: color, textAlign: align });
     context.fillText(text, x, y);

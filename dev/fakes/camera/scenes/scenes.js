@@ -17,7 +17,7 @@ const MENU_ROWS = [
   ['Soupe de légumes', '8 €'],
   ['Salade de tomates', '9 €'],
   ['Poulet aux champignons', '18 €'],
-  ['Saumon grillé avec du riz', '21 €'],
+  ['Saumon grillé et riz', '21 €'],
   ['Gâteau au chocolat', '7 €'],
   ['Verre de vin rouge', '6 €'],
 ];
@@ -91,10 +91,10 @@ export const SCENES = {
   manga: {
     label: 'Manga page (Japanese)',
     texts: [
-      ...createBalloonText([['今夜は'], ['月がとても', 'つき'], ['きれいです']], 650, 146),
+      ...createBalloonText([['今夜は'], ['月がとても', 'つき'], ['きれいです']], 648, 146),
       ...createBalloonText([['あそこまで'], ['歩いて', 'ある'], ['行けますか', 'い']], 694, 552),
       ...createBalloonText([['それは'], ['無理だよ', 'むり']], 268, 526),
-      ...createBalloonText([['それなら'], ['飛んで', 'と'], ['行こうよ', 'い']], 208, 978),
+      ...createBalloonText([['それなら'], ['飛んで', 'と'], ['行こうよ', 'い']], 208, 986),
     ],
   },
   game: {
