@@ -19,6 +19,9 @@ import { LiveTranscript } from './LiveTranscript.js';
 import { MicrophoneButton } from './MicrophoneButton.js';
 import { Prompt } from './Prompt.js';
 
+// A longer language name does not fit beside a centred microphone at 320 dp.
+const MAX_CENTERED_NAME_LENGTH = 7;
+
 function selectPromptKey(state, speaker) {
   const { recording, hint } = state.conversation;
   if (recording?.speaker === speaker) {
@@ -79,10 +82,12 @@ export function SpeakerPanel({
   const isOwner = speaker === 'A';
   const speakerProps = { speaker, languageCode };
 
+  const { nativeName } = getLanguage(languageCode);
+  const isNameWide = isCompact && nativeName.length > MAX_CENTERED_NAME_LENGTH;
   const languageButton = (
-    <View style={styles.language}>
+    <View style={[styles.language, isNameWide && styles.wideLanguage]}>
       <LanguageButton
-        name={getLanguage(languageCode).nativeName}
+        name={nativeName}
         label={t('language.buttonLabel', {
           side: t(`conversation:language.${speaker}`),
           language: getLanguageName(languageCode, t),
@@ -141,6 +146,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 10,
   },
   language: { flex: 1, flexDirection: 'row' },
+  wideLanguage: { flex: 1.45 },
   languageButton: { flexShrink: 1 },
   languageChip: { paddingHorizontal: SPACING.lg, borderRadius: RADIUS.pill },
   actions: {

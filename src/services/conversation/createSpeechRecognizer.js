@@ -1,3 +1,4 @@
+import { withTimeout } from '../speech/withTimeout.js';
 import { startRecognitionSession } from './startRecognitionSession.js';
 
 export const SUPPORT_TIMEOUT_MS = 3000;
@@ -6,15 +7,8 @@ const NO_LOCALES = { locales: [], installedLocales: [] };
 
 export function createSpeechRecognizer({ speechRecognitionModule: nativeModule, device }) {
   // Some vendors' recognizers reject this query or never answer it.
-  function queryLocales() {
-    return new Promise((resolve) => {
-      const timeoutId = setTimeout(() => resolve(NO_LOCALES), SUPPORT_TIMEOUT_MS);
-      nativeModule
-        .getSupportedLocales({})
-        .then(resolve, () => resolve(NO_LOCALES))
-        .finally(() => clearTimeout(timeoutId));
-    });
-  }
+  const queryLocales = () =>
+    withTimeout(nativeModule.getSupportedLocales({}), SUPPORT_TIMEOUT_MS).catch(() => NO_LOCALES);
 
   return {
     /** Resolves the `support` parameter of planRecognition. */

@@ -125,6 +125,7 @@ export function createConversationController({ services, store }) {
     enterScreen() {
       const isExpired = Date.now() - leftAtMs > RESUME_WINDOW_MS;
       if (isExpired && !selectHasUnsavedTurn(getState())) startNewConversation();
+      dispatch(updateConversation({ hint: null, failure: null }));
       isScreenActive = true;
       return refreshSupport();
     },
