@@ -60,7 +60,7 @@ export function describeT5Model(config, { readTensor }) {
   const readFeedForward = (name) => ({
     input: readLayer(`${name}.DenseReluDense.${isGated ? 'wi_0' : 'wi'}`),
     gated: isGated ? readLayer(`${name}.DenseReluDense.wi_1`) : null,
-    output: { ...readLayer(`${name}.DenseReluDense.wo`), hasOutlierRows: true },
+    output: readLayer(`${name}.DenseReluDense.wo`),
     norm: readLayer(`${name}.layer_norm`),
   });
   const readStack = (stackName, layerCount) => {

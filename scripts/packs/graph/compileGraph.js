@@ -10,7 +10,7 @@
 import { BOOL, FLOAT, GraphBuilder, INT32, INT64 } from './GraphBuilder.js';
 import { addSourceLayout, addTrueIndices } from './sourceLayout.js';
 import { addDecoderStep, addEncoder, createEmbedder } from './transformer.js';
-import { WEIGHT_OPERATIONS } from './weights.js';
+import { createWeightOperations } from './weights.js';
 
 const ROWS_PER_FINISHED_ROW = 5;
 
@@ -115,7 +115,7 @@ function addSearchLoop(graph, model, { rowCount, maxSteps, crossCache, paddingBi
 
 /** Returns the .onnx bytes of a model description. `precision` is 'int8' or 'float32'. */
 export function compileGraph(description, precision) {
-  const model = { ...description, operations: WEIGHT_OPERATIONS[precision] };
+  const model = { ...description, operations: createWeightOperations(precision) };
   const graph = new GraphBuilder();
   const tokenIds = graph.addInput('tokenIds', INT32, ['rowCount', 'sourceLength']);
   const tokenCounts = graph.addInput('tokenCounts', INT32, ['rowCount']);

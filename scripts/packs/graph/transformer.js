@@ -1,9 +1,9 @@
 /**
  * The encoder and one decoder step of an encoder-decoder transformer. `model` is a description
- * from checkpoint/marian.js or checkpoint/t5.js, plus `operations` from WEIGHT_OPERATIONS.
+ * from checkpoint/marian.js or checkpoint/t5.js, plus `operations` from weights.js.
  */
+import { fuseLinearLayers, scaleLinearLayer } from './matrices.js';
 import { addRelativePositionBias, addSinusoidalPositions } from './positions.js';
-import { fuseLinearLayers, scaleLinearLayer } from './weights.js';
 
 const SWISH = ['QuickGelu', { alpha: { float: 1 } }];
 const ACTIVATIONS = {
@@ -32,7 +32,7 @@ function addResidual(graph, model, input, norm, addSublayer) {
 }
 
 function addFeedForward(graph, model, hidden, { norm, input, gated, output }) {
-  const { addLinear } = model.operations;
+  const { addLinear, addRowScaledLinear } = model.operations;
   if (!ACTIVATIONS[model.activation]) throw new Error(`Unsupported activation=${model.activation}`);
   const [opType, attributes] = ACTIVATIONS[model.activation];
   return addResidual(graph, model, hidden, norm, (normalized) => {
@@ -40,7 +40,7 @@ function addFeedForward(graph, model, hidden, { norm, input, gated, output }) {
     const inner = gated
       ? graph.addNode('Mul', [activated, addLinear(graph, normalized, gated)])
       : activated;
-    return addLinear(graph, inner, output);
+    return addRowScaledLinear(graph, inner, output);
   });
 }
 

@@ -1,66 +1,22 @@
+/**
+ * The operations that read weights, per precision. Matrices have PyTorch's [output, input] layout.
+ * - `addLinear` applies a `{ weight, bias }` layer.
+ * - `addRowScaledLinear` does so for input rows whose magnitudes differ widely.
+ * - `addLookup` returns the float rows `tokenIds` of an embedding.
+ * - `addProjection` applies only the rows of a layer that the Int32Array `tokenIds` lists. Its
+ *   logits may be offset by a constant per input row.
+ */
 import { FLOAT } from './GraphBuilder.js';
+import { quantizeEmbedding, quantizeRows, transposeValues } from './matrices.js';
 
-// Without VNNI, x86 adds two uint8 x int8 products in a saturating int16. 2 x 255 x 64 still fits.
-const QUANTIZED_LIMIT = 64;
-
-const quantizedMatrices = new WeakMap();
-
-/** Quantizes each row of a `{ shape, values }` matrix symmetrically. Returns `{ values, scales }`. */
-export function quantizeRows(matrix) {
-  if (quantizedMatrices.has(matrix)) return quantizedMatrices.get(matrix);
-  const [rowCount, columnCount] = matrix.shape;
-  const values = new Int8Array(matrix.values.length);
-  const scales = new Float32Array(rowCount);
-  for (let rowIndex = 0; rowIndex < rowCount; rowIndex += 1) {
-    const start = rowIndex * columnCount;
-    let magnitude = 0;
-    for (let index = start; index < start + columnCount; index += 1) {
-      magnitude = Math.max(magnitude, Math.abs(matrix.values[index]));
-    }
-    scales[rowIndex] = magnitude / QUANTIZED_LIMIT || 1;
-    for (let index = start; index < start + columnCount; index += 1) {
-      values[index] = Math.floor(matrix.values[index] / scales[rowIndex] + 0.5);
-    }
-  }
-  quantizedMatrices.set(matrix, { values, scales });
-  return { values, scales };
-}
-
-function transposeValues(values, [rowCount, columnCount]) {
-  const transposed = new values.constructor(values.length);
-  for (let rowIndex = 0; rowIndex < rowCount; rowIndex += 1) {
-    for (let columnIndex = 0; columnIndex < columnCount; columnIndex += 1) {
-      transposed[columnIndex * rowCount + rowIndex] = values[rowIndex * columnCount + columnIndex];
-    }
-  }
-  return transposed;
-}
-
-function concatenateRows(tensors) {
-  const values = new Float32Array(tensors.length * tensors[0].values.length);
-  tensors.forEach((tensor, index) => values.set(tensor.values, index * tensor.values.length));
-  const [rowCount, ...otherDimensions] = tensors[0].shape;
-  return { shape: [tensors.length * rowCount, ...otherDimensions], values };
-}
-
-/** Fuses equally shaped `{ weight, bias }` layers that read the same input into one layer. */
-export function fuseLinearLayers(layers) {
-  return {
-    weight: concatenateRows(layers.map((layer) => layer.weight)),
-    bias: layers[0].bias && concatenateRows(layers.map((layer) => layer.bias)),
-  };
-}
-
-export function scaleLinearLayer({ weight, bias }, factor) {
-  const scaleTensor = ({ shape, values }) => ({
-    shape,
-    values: factor === 1 ? values : values.map((value) => value * factor),
-  });
-  return { weight: scaleTensor(weight), bias: bias && scaleTensor(bias) };
-}
+const MIN_ROW_MAGNITUDE = 1e-9;
 
 function selectValues(values, indices) {
-  return Float32Array.from(indices, (index) => values[index]);
+  return values && Float32Array.from(indices, (index) => values[index]);
+}
+
+function addTransposed(graph, values, shape) {
+  return graph.addTensor(transposeValues(values, shape), shape.toReversed());
 }
 
 // The runtime folds these nodes at load time, so the file stores a tied embedding only once.
@@ -68,9 +24,28 @@ function addSelectedColumns(graph, table, tokenIds) {
   return graph.addNode('Transpose', [graph.addNode('Gather', [table, graph.addTensor(tokenIds)])]);
 }
 
-function addFloatProduct(graph, input, matrix, biasValues) {
-  const product = graph.addNode('MatMul', [input, matrix]);
-  return biasValues ? graph.addNode('Add', [product, graph.addTensor(biasValues)]) : product;
+function addBias(graph, input, biasValues) {
+  return biasValues ? graph.addNode('Add', [input, graph.addTensor(biasValues)]) : input;
+}
+
+function createFloatOperations() {
+  function addLinear(graph, input, { weight, bias }) {
+    const matrix = addTransposed(graph, weight.values, weight.shape);
+    return addBias(graph, graph.addNode('MatMul', [input, matrix]), bias?.values);
+  }
+
+  return {
+    addLinear,
+    addRowScaledLinear: addLinear,
+    addLookup(graph, tokenIds, { shape, values }) {
+      return graph.addNode('Gather', [graph.addTensor(values, shape), tokenIds]);
+    },
+    addProjection(graph, input, { weight, bias }, tokenIds) {
+      const table = graph.addTensor(weight.values, weight.shape);
+      const product = graph.addNode('MatMul', [input, addSelectedColumns(graph, table, tokenIds)]);
+      return addBias(graph, product, selectValues(bias?.values, tokenIds));
+    },
+  };
 }
 
 function addQuantizedProduct(graph, input, matrix, scales, biasValues) {
@@ -79,57 +54,54 @@ function addQuantizedProduct(graph, input, matrix, scales, biasValues) {
   return graph.addNode('DynamicQuantizeMatMul', inputs);
 }
 
-/**
- * The operations that read weights, per precision. Matrices have PyTorch's [output, input] layout.
- * - `addLinear` applies a `{ weight, bias }` layer.
- * - `addLookup` returns the float rows `tokenIds` of `embedding`.
- * - `addProjection` applies only the rows of `layer` that the Int32Array `tokenIds` lists.
- */
-export const WEIGHT_OPERATIONS = {
-  float32: {
-    addLinear(graph, input, { weight: { shape, values }, bias }) {
-      const matrix = graph.addTensor(transposeValues(values, shape), shape.toReversed());
-      return addFloatProduct(graph, input, matrix, bias?.values);
-    },
-    addLookup(graph, tokenIds, { shape, values }) {
-      return graph.addNode('Gather', [graph.addTensor(values, shape), tokenIds]);
-    },
-    addProjection(graph, input, { weight, bias }, tokenIds) {
-      const table = graph.addTensor(weight.values, weight.shape);
-      const matrix = addSelectedColumns(graph, table, tokenIds);
-      return addFloatProduct(graph, input, matrix, bias && selectValues(bias.values, tokenIds));
-    },
-  },
-  int8: {
-    addLinear(graph, input, { weight, bias, hasOutlierRows }) {
-      const { values, scales } = quantizeRows(weight);
-      const { shape } = weight;
-      const matrix = graph.addTensor(transposeValues(values, shape), shape.toReversed());
-      if (hasOutlierRows) {
-        const magnitudes = graph.addNode('Add', [
-          graph.addNode('ReduceMax', [graph.addNode('Abs', [input])], { axes: [-1] }),
-          graph.addFloat(1e-9),
-        ]);
-        return graph.addNode('Mul', [
-          addQuantizedProduct(graph, graph.addNode('Div', [input, magnitudes]), matrix, scales),
-          magnitudes,
-        ]);
-      }
-      return addQuantizedProduct(graph, input, matrix, scales, bias?.values);
+function createQuantizedOperations() {
+  const embeddings = new Map();
+  function getQuantizedEmbedding(embedding) {
+    if (!embeddings.has(embedding)) embeddings.set(embedding, quantizeEmbedding(embedding));
+    return embeddings.get(embedding);
+  }
+
+  function addLinear(graph, input, { weight, bias }) {
+    const { values, scales } = quantizeRows(weight);
+    const matrix = addTransposed(graph, values, weight.shape);
+    return addQuantizedProduct(graph, input, matrix, scales, bias?.values);
+  }
+
+  return {
+    addLinear,
+    // The runtime quantizes an input with one scale, so one outlier row would erase the others.
+    addRowScaledLinear(graph, input, { weight, bias }) {
+      const magnitudes = graph.addNode('Add', [
+        graph.addNode('ReduceMax', [graph.addNode('Abs', [input])], { axes: [1] }),
+        graph.addFloat(MIN_ROW_MAGNITUDE),
+      ]);
+      const product = addLinear(graph, graph.addNode('Div', [input, magnitudes]), { weight });
+      return addBias(graph, graph.addNode('Mul', [product, magnitudes]), bias?.values);
     },
     addLookup(graph, tokenIds, embedding) {
-      const { values, scales } = quantizeRows(embedding);
+      const { values, scales, means, deviations } = getQuantizedEmbedding(embedding);
       const rows = graph.addNode('Gather', [graph.addTensor(values, embedding.shape), tokenIds]);
-      return graph.addNode('Mul', [
+      const standardized = graph.addNode('Mul', [
         graph.addNode('Cast', [rows], { to: FLOAT }),
         graph.addNode('Gather', [graph.addTensor(scales, [scales.length, 1]), tokenIds]),
       ]);
+      const centered = graph.addNode('Mul', [standardized, graph.addTensor(deviations)]);
+      return addBias(graph, centered, means);
     },
     addProjection(graph, input, { weight, bias }, tokenIds) {
-      const { values, scales } = quantizeRows(weight);
-      const matrix = addSelectedColumns(graph, graph.addTensor(values, weight.shape), tokenIds);
-      const biasValues = bias && selectValues(bias.values, tokenIds);
-      return addQuantizedProduct(graph, input, matrix, selectValues(scales, tokenIds), biasValues);
+      const { values, scales, deviations } = getQuantizedEmbedding(weight);
+      return addQuantizedProduct(
+        graph,
+        graph.addNode('Mul', [input, graph.addTensor(deviations)]),
+        addSelectedColumns(graph, graph.addTensor(values, weight.shape), tokenIds),
+        selectValues(scales, tokenIds),
+        selectValues(bias?.values, tokenIds),
+      );
     },
-  },
-};
+  };
+}
+
+/** `precision` is 'int8' or 'float32'. */
+export function createWeightOperations(precision) {
+  return { float32: createFloatOperations, int8: createQuantizedOperations }[precision]();
+}
