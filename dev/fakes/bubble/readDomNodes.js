@@ -2,10 +2,13 @@
 import { offsetRect } from '../../../src/services/overlay/geometry.js';
 
 const CONTROL_SELECTOR = 'a, button, [role=button], [role=tab], [role=switch], [role=radio]';
+// A message composer is a multi-line field on Android.
+const SINGLE_LINE_FIELD_SELECTOR = 'input:not([enterkeyhint=send])';
 
 export const isTextNode = (node) => node.nodeType === Node.TEXT_NODE;
 export const mayHoldPassword = (element) =>
-  element.matches('input') && (element.type === 'password' || element.value !== '');
+  element.matches(SINGLE_LINE_FIELD_SELECTOR) &&
+  (element.type === 'password' || element.value !== '');
 export const isRendered = (element) =>
   element.checkVisibility({ visibilityProperty: true, opacityProperty: true });
 

@@ -1,6 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { useRef, useState } from 'react';
-import { clamp } from '../../../src/services/overlay/geometry.js';
+import { useLayoutEffect, useRef, useState } from 'react';
+import { clamp, intersectRects } from '../../../src/services/overlay/geometry.js';
 import { useControl } from '../useSimulator.js';
 
 const DEFAULT_ANCHOR = { isOnRight: true, verticalFraction: 0.55 };
@@ -14,6 +14,14 @@ function isNearCenter(element, { clientX, clientY }) {
   return Math.hypot(clientX - x - width / 2, clientY - y - height / 2) <= CLOSE_DISTANCE;
 }
 
+/** The bubble shrinks against the edge while it would hide a translation. */
+function updateCompactState(button) {
+  const bounds = button.getBoundingClientRect();
+  button.dataset.compact = [...document.querySelectorAll('.bubble-box')].some((box) =>
+    intersectRects(box.getBoundingClientRect(), bounds),
+  );
+}
+
 /** The counterpart of BubbleWindow.kt. Positions are fractions of the range of the bubble's centre. */
 export function FloatingBubble({ bubble, closeTarget, emitEvent }) {
   const [anchor, setAnchor] = useControl('bubbleAnchor', DEFAULT_ANCHOR);
@@ -21,6 +29,8 @@ export function FloatingBubble({ bubble, closeTarget, emitEvent }) {
   const rangeRef = useRef(null);
   const closeTargetRef = useRef(null);
   const gestureRef = useRef({});
+  const buttonRef = useRef(null);
+  useLayoutEffect(() => updateCompactState(buttonRef.current));
 
   function emitLongPress() {
     clearTimeout(gestureRef.current.timer);
@@ -83,18 +93,18 @@ export function FloatingBubble({ bubble, closeTarget, emitEvent }) {
         <Ionicons aria-hidden name={closeTarget.icon} size={28} color={closeTarget.color} />
       </div>
       <button
+        ref={buttonRef}
         type="button"
-        className="bubble-circle"
+        className="bubble-button"
         data-testid="bubble"
         data-state={bubble.state}
         aria-label={bubble.label}
         style={{
-          left: `${position.x * 100}%`,
+          '--horizontal-fraction': position.x,
           '--vertical-fraction': position.y,
-          backgroundColor: bubble.backgroundColor,
-          color: bubble.color,
           opacity: drag ? 1 : bubble.opacity,
         }}
+        onTransitionEnd={(event) => updateCompactState(event.currentTarget)}
         onPointerDown={startGesture}
         onPointerMove={continueGesture}
         onPointerUp={finishGesture}
@@ -109,7 +119,12 @@ export function FloatingBubble({ bubble, closeTarget, emitEvent }) {
           emitLongPress();
         }}
       >
-        <Ionicons aria-hidden name={bubble.icon} size={28} color={bubble.color} />
+        <span
+          className="bubble-circle"
+          style={{ backgroundColor: bubble.backgroundColor, color: bubble.color }}
+        >
+          <Ionicons aria-hidden name={bubble.icon} size={28} color={bubble.color} />
+        </span>
       </button>
     </div>
   );

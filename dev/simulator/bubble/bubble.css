@@ -19,6 +19,7 @@
   inset: 8px 8px calc(8px + var(--keyboard-height, 0px));
   display: flex;
   flex-direction: column;
+  gap: 8px;
   container-type: size;
 }
 
@@ -37,7 +38,7 @@
   flex-direction: column;
   align-self: center;
   width: min(100%, 560px);
-  max-height: 70%;
+  max-height: min(80%, 100% - 64px);
   box-shadow: 0 3px 12px rgb(0 0 0 / 28%);
   pointer-events: auto;
 }
@@ -47,36 +48,48 @@
 }
 
 .bubble-circle {
-  position: absolute;
+  position: relative;
   display: grid;
   place-items: center;
   width: 56px;
   height: 56px;
-  padding: 0;
-  border: 0;
   border-radius: 50%;
   box-shadow: 0 3px 10px rgb(0 0 0 / 32%);
-  translate: -50% -50%;
   user-select: none;
 }
 
+.bubble-button,
+.bubble-close-target {
+  position: absolute;
+  translate: -50% -50%;
+}
+
 /* The anchor is relative to the safe area, and the bubble leaves it only to avoid the panel. */
-button.bubble-circle {
+.bubble-button {
   top: min(100%, var(--vertical-fraction) * (100cqh - 56px));
+  left: calc(var(--horizontal-fraction) * 100%);
+  padding: 0;
+  border: 0;
+  background: none;
   cursor: pointer;
   pointer-events: auto;
   touch-action: none;
 }
 
-[data-edge='top'] button.bubble-circle {
+[data-edge='top'] .bubble-button {
   top: max(0%, 100% - (1 - var(--vertical-fraction)) * (100cqh - 56px));
 }
 
-button.bubble-circle:active {
+.bubble-button:active > .bubble-circle {
   scale: 0.92;
 }
 
-.bubble-circle[data-state='working']::after {
+.bubble-button[data-compact='true']:not(:active) > .bubble-circle {
+  scale: 0.5;
+  translate: calc((var(--horizontal-fraction) * 2 - 1) * 22px);
+}
+
+[data-state='working'] > .bubble-circle::after {
   position: absolute;
   inset: 4px;
   border: 3px solid;
@@ -100,13 +113,13 @@ button.bubble-circle:active {
 }
 
 @media (prefers-reduced-motion: no-preference) {
-  [data-dragging='false'] > button.bubble-circle {
+  [data-dragging='false'] > .bubble-button {
     transition:
       left 180ms ease-out,
       top 180ms ease-out;
   }
 
-  .bubble-circle[data-state='working']::after {
+  [data-state='working'] > .bubble-circle::after {
     animation: bubble-rotation 900ms linear infinite;
   }
 }

@@ -99,5 +99,5 @@ const styles = StyleSheet.create({
   step: { flexDirection: 'row', alignItems: 'center', minHeight: 48, paddingLeft: SPACING.sm },
   summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   title: { flex: 1 },
-  action: { maxWidth: '45%' },
+  action: { maxWidth: '50%' },
 });

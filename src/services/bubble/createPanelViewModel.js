@@ -5,17 +5,20 @@ import { createBlockListView, createDivider } from './createBlockListView.js';
 import { createToolbarView } from './createToolbarView.js';
 
 const TOOLBAR_HEIGHT_SP = 76;
-const MAX_COVERED_TEXT_SHARE = 0.2;
+const MAX_NAVIGATION_BAR_SHARE = 0.2;
 
-/** The toolbar moves to the top where it would hide much of the text, as in a game's dialogue box. */
-function selectEdge({ blocks, viewport, screen }) {
+/** Selects the edge where the toolbar hides less foreign text, and never the field being typed in. */
+function selectEdge({ blocks, results, viewport, screen }) {
+  const isKeyboardOpen = viewport.bottom < screen.height * (1 - MAX_NAVIGATION_BAR_SHARE);
+  if (isKeyboardOpen) return 'top';
   const height = TOOLBAR_HEIGHT_SP * screen.fontScale;
   const countCoveredCharacters = (rect) =>
-    blocks.reduce((sum, { text, bounds }) => sum + text.length * getCoveredShare(bounds, rect), 0);
-  const excessCount =
-    countCoveredCharacters({ ...viewport, top: viewport.bottom - height }) -
-    countCoveredCharacters({ ...viewport, bottom: viewport.top + height });
-  return excessCount > countCoveredCharacters(viewport) * MAX_COVERED_TEXT_SHARE ? 'top' : 'bottom';
+    blocks
+      .filter((_, blockIndex) => results[blockIndex]?.status !== 'skipped')
+      .reduce((sum, { text, bounds }) => sum + text.length * getCoveredShare(bounds, rect), 0);
+  const bottomCount = countCoveredCharacters({ ...viewport, top: viewport.bottom - height });
+  const topCount = countCoveredCharacters({ ...viewport, bottom: viewport.top + height });
+  return bottomCount > topCount ? 'top' : 'bottom';
 }
 
 function createMessageView({ builder, message: { icon, title, message, buttonRows }, t }) {

@@ -104,3 +104,13 @@ test('asks before a network voice receives the text', async () => {
   await bubble.pressButton('Allow once');
   expect(bubble.getSimulatorState().utterances).toMatchObject([{ text: ENGLISH_TEXTS[0] }]);
 });
+
+test.each([
+  ['bottom', '12:45'],
+  ['top', FRENCH_TEXTS[0]],
+])('puts the toolbar at the %s when the last row is "%s"', async (expectedEdge, lastText) => {
+  const screenTexts = [...FRENCH_TEXTS, ...Array(7).fill(''), lastText];
+  const bubble = await startBubble({ screen: { screenTexts } });
+  await bubble.tapBubble();
+  expect(bubble.getViewModel().panel.edge).toBe(expectedEdge);
+});
