@@ -10,6 +10,7 @@ export async function setFreeSpace({ simulator, fileSystem }, freeSpaceBytes) {
 export function limitFreeSpace({ simulator, fileSystem }) {
   async function getFreeBytes() {
     const { capacityBytes = DEFAULT_FREE_SPACE_BYTES } = simulator.controls.getState();
+    if (capacityBytes === Infinity) return capacityBytes;
     return Math.max(0, capacityBytes - (await fileSystem.getUsedBytes()));
   }
 

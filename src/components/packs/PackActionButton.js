@@ -6,6 +6,7 @@ import { IconButton } from '../../design/IconButton.js';
 import { ProgressBar } from '../../design/ProgressBar.js';
 import { useSnackbar } from '../../design/Snackbar.js';
 import { SPACING } from '../../design/tokens.js';
+import { useTheme } from '../../design/useTheme.js';
 import { usePackActions } from '../../hooks/packs/usePackActions.js';
 import { getLanguageName } from '../../i18n/languageNames.js';
 import { isAddressFailure, isWaitingForConnection } from '../../services/packs/packFailures.js';
@@ -29,6 +30,7 @@ const PRESENTATIONS = {
  */
 export function PackActionButton({ languageCode, onNavigate }) {
   const { t, i18n } = useTranslation();
+  const { colors } = useTheme();
   const navigation = useNavigation();
   const store = useStore();
   const showSnackbar = useSnackbar();
@@ -75,7 +77,7 @@ export function PackActionButton({ languageCode, onNavigate }) {
         <ProgressBar
           label={t('packs:actions.progress', { language })}
           progress={pack.progress}
-          style={styles.progress}
+          style={[styles.progress, { backgroundColor: colors.divider }]}
         />
       )}
       <MeteredDownloadSheet {...meteredSheetProps} />

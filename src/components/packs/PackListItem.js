@@ -36,7 +36,8 @@ export const PackListItem = memo(function PackListItem({ pack, packActions, onDe
   const failureText = pack.failure && describeFailure(pack, { t, i18n, isConnected });
   useAnnouncement(failureText && `${language}: ${failureText.title}`);
   const reason = pack.failure?.reason;
-  const isWaiting = reason === 'waitingForWifi' || (reason === 'connectionLost' && !isConnected);
+  const isOffline = reason === 'connectionLost' && !isConnected;
+  const isWaiting = isOffline || reason === 'waitingForWifi';
   const describeStatus = pack.phase ? describeProgress : describeIdlePack;
 
   return (
@@ -49,7 +50,12 @@ export const PackListItem = memo(function PackListItem({ pack, packActions, onDe
           </Text>
         </View>
         <View style={styles.actions}>
-          <PackRowActions pack={pack} packActions={packActions} onDelete={onDelete} />
+          <PackRowActions
+            pack={pack}
+            packActions={packActions}
+            isOffline={isOffline}
+            onDelete={onDelete}
+          />
         </View>
       </View>
       {pack.phase && (

@@ -25,14 +25,15 @@ function getIconAction({ state, phase, failure, hasInstalledFiles }) {
   return state === 'ready' ? 'delete' : 'download';
 }
 
-export function PackRowActions({ pack, packActions, onDelete }) {
+/** `isOffline` hides Retry, because the download continues by itself. */
+export function PackRowActions({ pack, packActions, isOffline, onDelete }) {
   const { t } = useTranslation();
   const { languageCode } = pack;
   const language = getLanguageName(languageCode, t);
   if (languageCode === PIVOT_LANGUAGE) return <PackStatusIcon status="ready" language={language} />;
 
   const { startDownload, cancelDownload } = packActions;
-  const restartKeys = getRestartKeys(pack);
+  const restartKeys = isOffline ? null : getRestartKeys(pack);
   const iconAction = getIconAction(pack);
   const handlers = { download: startDownload, cancel: cancelDownload, delete: onDelete };
   return (

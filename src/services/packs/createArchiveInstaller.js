@@ -1,11 +1,12 @@
 import { AppError, throwIfAborted } from '../../utils/AppError.js';
+import { isStorageError } from './packFailures.js';
 import { assertPackSize, isSafeFileName, sumSizes } from './packFormat.js';
-import { isDiskFullError, runWithFreeSpace } from './runWithFreeSpace.js';
+import { runWithFreeSpace } from './runWithFreeSpace.js';
 
 const MAX_ENTRY_COUNT = 100;
 
 function rethrowZipError(error) {
-  if (isDiskFullError(error)) throw error;
+  if (isStorageError(error)) throw error;
   throw new AppError('damaged', `The archive cannot be unpacked: ${error.message}`);
 }
 

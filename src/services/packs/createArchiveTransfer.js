@@ -1,7 +1,8 @@
 import { AppError, throwIfAborted } from '../../utils/AppError.js';
 import { createTimeEstimator } from './createTimeEstimator.js';
+import { isStorageError } from './packFailures.js';
 import { assertPackSize } from './packFormat.js';
-import { isDiskFullError, runWithFreeSpace } from './runWithFreeSpace.js';
+import { runWithFreeSpace } from './runWithFreeSpace.js';
 
 export const FREE_SPACE_FACTOR = 1.2;
 /** Timers do not fire in the background, where the native 60 s read timeout ends a stall. */
@@ -40,7 +41,7 @@ export function createArchiveTransfer({ fileSystem, downloader, storage }) {
       });
     } catch (error) {
       if (isOversized) throw new AppError('damaged', `The response exceeds sizeBytes=${sizeBytes}`);
-      if (error.code === 'serverError' || isDiskFullError(error)) throw error;
+      if (error.code === 'serverError' || isStorageError(error)) throw error;
       throwIfAborted(signal);
       throw new AppError('connectionLost', `The transfer of url=${url} failed: ${error.message}`);
     } finally {

@@ -14,6 +14,7 @@ import {
   isAddressFailure,
   isWaitingForConnection,
 } from './packFailures.js';
+import { isPackLanguage } from './packFormat.js';
 
 const DOWNLOAD_QUEUE = Symbol('downloads');
 
@@ -137,6 +138,7 @@ export function createPackManager({
 
   /** Starts, resumes or joins a download or an update. Resolves when it ends and never rejects. */
   function downloadPack(languageCode, { isMeteredAllowed = false } = {}) {
+    if (!isPackLanguage(languageCode)) return Promise.resolve();
     if (isMeteredAllowed) updateRecord(languageCode, { isMeteredAllowed });
     const { job } = getRecord(languageCode);
     if (job) return job.completion;
@@ -156,7 +158,10 @@ export function createPackManager({
     return completion;
   }
 
-  function discardFiles(languageCode, deleteInstalledFiles) {
+  async function discardFiles(languageCode, deleteInstalledFiles) {
+    if (!isPackLanguage(languageCode)) {
+      throw new RangeError(`languageCode=${languageCode} cannot have a pack`);
+    }
     const addDiscardCount = (increment) =>
       updateRecord(languageCode, {
         discardCount: getRecord(languageCode).discardCount + increment,

@@ -1,5 +1,13 @@
 import { AppError } from '../../utils/AppError.js';
 
+// The download and zip modules name the cause of an I/O exception only in its message.
+const DISK_FULL_MESSAGE = /ENOSPC|EDQUOT|No space left/;
+const STORAGE_MESSAGE = /\b(EIO|EROFS|ENOENT|open failed)\b/;
+
+export const isDiskFullError = (error) => DISK_FULL_MESSAGE.test(error.message);
+export const isStorageError = (error) =>
+  isDiskFullError(error) || STORAGE_MESSAGE.test(error.message);
+
 /** Converts an error to `{ reason, ...details }`. Only storage adapters throw other than AppError. */
 export function createFailure(error) {
   return error instanceof AppError

@@ -1,9 +1,5 @@
 import { AppError } from '../../utils/AppError.js';
-
-/** The native modules report a full disk only in the message of their I/O exception. */
-export function isDiskFullError(error) {
-  return /ENOSPC|No space left/.test(error?.message);
-}
+import { isDiskFullError } from './packFailures.js';
 
 /**
  * Runs `writeFiles` if `requiredBytes` are free. A shortage before or during the write rejects with
