@@ -12,6 +12,7 @@ export async function installPack(page, languageCode) {
 
 /** Opens the Packs screen through its deep link. */
 export async function openPacksScreen(page, languageCode = '') {
+  await expect(page.locator('#tapglot-app h1').first()).toBeAttached();
   await page.evaluate(
     (url) => window.tapglot.simulator.openDeepLink(url),
     `tapglot://packs/${languageCode}`,
