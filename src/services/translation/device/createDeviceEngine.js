@@ -28,9 +28,8 @@ function createResult({ sentences, separators }, translations) {
 }
 
 /** The `TranslateEngine` that runs the models of installed packs. */
-export function createDeviceEngine({ getInstalledPack, modelLoaders, idleTimeoutMs }) {
+export function createDeviceEngine({ getInstalledPack, modelLoaders }) {
   const modelCache = createModelCache({
-    idleTimeoutMs,
     async loadModel({ format, filePaths, options }) {
       if (!modelLoaders[format]) throw new Error(`No model loader for format=${format}`);
       return modelLoaders[format]({ filePaths, options });

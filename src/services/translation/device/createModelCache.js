@@ -5,7 +5,7 @@ export const MAX_RESIDENT_MODELS = 2;
 export const IDLE_TIMEOUT_MS = 120000;
 
 /** A least-recently-used cache of models. A descriptor has a unique `key` and a `languageCode`. */
-export function createModelCache({ loadModel, idleTimeoutMs = IDLE_TIMEOUT_MS }) {
+export function createModelCache({ loadModel }) {
   // Insertion order is recency order.
   const entries = new Map();
   const changeListeners = [];
@@ -61,7 +61,7 @@ export function createModelCache({ loadModel, idleTimeoutMs = IDLE_TIMEOUT_MS })
 
   function restartIdleTimer() {
     clearTimeout(idleTimerId);
-    idleTimerId = setTimeout(() => releaseModels(), idleTimeoutMs);
+    idleTimerId = setTimeout(() => releaseModels(), IDLE_TIMEOUT_MS);
     // In Node, a pending timer would keep the process alive.
     idleTimerId.unref?.();
   }

@@ -4,19 +4,25 @@ import { Converter } from 'opencc-js';
 
 export const CHINESE_SCRIPT_CODES = ['zh-Hans', 'zh-Hant'];
 
-let simplifiedConverter = null;
-let traditionalConverter = null;
+const convertersByPair = new Map();
+
+/** `from` and `to` are OpenCC locales: cn (Simplified), t (Traditional) or tw (Taiwan). */
+function convertText(text, from, to) {
+  const pair = `${from}-${to}`;
+  if (!convertersByPair.has(pair)) convertersByPair.set(pair, Converter({ from, to }));
+  return convertersByPair.get(pair)(text);
+}
 
 function convertToSimplified(text) {
-  simplifiedConverter ??= Converter({ from: 'tw', to: 'cn' });
-  return simplifiedConverter(text);
+  // The Taiwan rules would damage Simplified text, in which 著 and 么 are different words.
+  if (convertText(text, 't', 'cn') === text) return text;
+  return text.replace(/[^么]+/g, (part) => convertText(part, 'tw', 'cn'));
 }
 
 function convertToTraditional(text) {
-  traditionalConverter ??= Converter({ from: 'cn', to: 'tw' });
   // The phrase dictionary is keyed in Simplified, and models mix both scripts in one sentence.
   // Everyday Traditional text writes 台, where the dictionary has the formal 臺.
-  return traditionalConverter(convertToSimplified(text)).replace(/臺/g, '台');
+  return convertText(convertToSimplified(text), 'cn', 'tw').replace(/臺/g, '台');
 }
 
 export function isChineseScriptPair(sourceLang, targetLang) {

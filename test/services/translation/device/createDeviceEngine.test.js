@@ -98,4 +98,5 @@ test('writes Chinese in the requested script, except in protected spans', async 
   expect(await translateText('Station noise #电车', 'en', 'zh-Hant')).toBe('火車站的干擾 #电车');
   expect(await translateText('Station noise #電車', 'en', 'zh-Hans')).toBe('火车站的干扰 #電車');
   expect(await translateText('头发在后面。', 'zh-Hans', 'zh-Hant')).toBe('頭髮在後面。');
+  expect(await translateText('效果显著么？', 'zh-Hant', 'zh-Hans')).toBe('效果显著么？');
 });
