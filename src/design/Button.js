@@ -46,5 +46,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.control,
   },
   textButton: { paddingHorizontal: SPACING.sm },
-  label: { flexShrink: 1, textAlign: 'center' },
+  label: { flexShrink: 1, minWidth: 0, textAlign: 'center' },
 });

@@ -34,5 +34,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.control,
   },
-  name: { flexShrink: 1, textAlign: 'center' },
+  name: { flexShrink: 1, minWidth: 0, textAlign: 'center' },
 });

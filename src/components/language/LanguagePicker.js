@@ -33,7 +33,7 @@ function useLanguageSections({ query, hasAuto, featured }) {
   const sections = query.trim()
     ? [{ key: 'matches', data: searchLanguageOptions([...options, ...autoOptions], query) }]
     : [
-        { key: 'featured', title: featured?.title, data: findOptions(featuredCodes) },
+        { ...featured, key: 'featured', data: findOptions(featuredCodes) },
         { key: 'auto', data: autoOptions },
         {
           key: 'recent',
@@ -79,11 +79,11 @@ function LanguageList({
         renderSectionHeader={({ section }) =>
           section.title && <SectionLabel style={styles.sectionLabel}>{section.title}</SectionLabel>
         }
-        renderItem={({ item }) => (
+        renderItem={({ item, section }) => (
           <LanguageRow
             option={item}
             isSelected={item.code === selectedCode}
-            hasPackAction={hasPackActions}
+            hasPackAction={section.hasPackActions ?? hasPackActions}
             onSelect={onSelect}
             onNavigate={onClose}
           />
@@ -103,7 +103,7 @@ function LanguageList({
 /**
  * The language picker of every feature. Choosing calls `onSelect(code)` and then `onClose`.
  *
- * @param featured `{ title, languageCodes }`, listed first.
+ * @param featured `{ title, languageCodes, hasPackActions? }`, listed first.
  */
 export function LanguagePicker({ isVisible, title, onSelect, onClose, ...listProps }) {
   const selectLanguage = (languageCode) => {
