@@ -30,9 +30,11 @@ function TranslationBox({ box }) {
     width: getWidth(bounds),
     height: getHeight(bounds),
     paddingInline: box.padding,
+    paddingTop: Math.max(0, box.textTop - bounds.top),
     backgroundColor: box.backgroundColor,
     color: box.textColor,
     fontSize: box.fontSize,
+    fontWeight: box.isBold ? 'bold' : undefined,
     lineHeight: `${box.lineHeight}px`,
     textAlign: box.alignment,
   };

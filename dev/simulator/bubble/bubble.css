@@ -5,9 +5,6 @@
 
 .bubble-box {
   position: absolute;
-  display: flex;
-  flex-direction: column;
-  justify-content: center;
   box-sizing: border-box;
   overflow: hidden;
   border-radius: 3px;
