@@ -32,7 +32,7 @@ function selectPromptKey(state, speaker) {
   return hint?.speaker === speaker ? hint.promptKey : 'hold';
 }
 
-function PanelActions({ speaker, languageCode, hasBadge, onOpenSetup }) {
+function PanelActions({ speaker, languageCode, isCompact, onOpenSetup }) {
   const { t } = useTranslation();
   const turn = useSelector((state) => selectTurns(state).findLast((item) => item.translatedText));
   const isRecording = useSelector((state) => selectRecording(state) !== null);
@@ -40,8 +40,8 @@ function PanelActions({ speaker, languageCode, hasBadge, onOpenSetup }) {
   const language = getLanguageName(languageCode, t);
   const replayLabel = t('conversation:replay', { language });
   return (
-    <View style={styles.actions}>
-      {hasBadge && turn && <EngineBadge engine={turn.engine} />}
+    <View style={[styles.actions, isCompact && styles.compactActions]}>
+      {speaker === 'A' && !isCompact && turn && <EngineBadge engine={turn.engine} />}
       {plan?.downloadLocale && !plan.problem && (
         <IconButton
           icon="cloud-download-outline"
@@ -99,7 +99,7 @@ export function SpeakerPanel({
     </View>
   );
   const actions = (
-    <PanelActions {...speakerProps} hasBadge={isOwner && !isCompact} onOpenSetup={onOpenSetup} />
+    <PanelActions {...speakerProps} isCompact={isCompact} onOpenSetup={onOpenSetup} />
   );
 
   return (
@@ -149,12 +149,7 @@ const styles = StyleSheet.create({
   wideLanguage: { flex: 1.45 },
   languageButton: { flexShrink: 1 },
   languageChip: { paddingHorizontal: SPACING.lg, borderRadius: RADIUS.pill },
-  actions: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-  },
+  actions: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end' },
+  compactActions: { flex: 1, flexWrap: 'wrap' },
   prompt: { paddingHorizontal: SPACING.sm, textAlign: 'center' },
 });
