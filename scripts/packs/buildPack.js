@@ -6,7 +6,9 @@ import { formatBytes } from '../../src/utils/formatBytes.js';
 import { addPackToCatalog, PACK_FORMAT_VERSION } from './catalog.js';
 import { readCheckpoint } from './checkpoint/readCheckpoint.js';
 import { compileModel } from './compileModel.js';
+import { resolveLicense } from './license.js';
 import {
+  assertAgreement,
   assertRoundTrip,
   assertTranslated,
   runCompiledModel,
@@ -81,6 +83,7 @@ async function compileDirection(source, name, modelDirectory, inputs) {
   if (!source.isDevelopment) {
     const { headCount, headSize } = checkpoint.model;
     assertSizeLimit(countBytes(compiledModel.contents), headCount * headSize);
+    assertAgreement(outputs, await runCompiledModel(compileModel(checkpoint, 'float32'), inputs));
   }
   return { compiledModel, outputs };
 }
@@ -90,7 +93,8 @@ async function compileDirection(source, name, modelDirectory, inputs) {
  * `packsDirectory` unchanged. `onProgress` receives `{ languageCode, progress, message }`.
  */
 export async function buildPack(source, { packsDirectory, resolveModelDirectory, onProgress }) {
-  const { languageCode, directions } = source;
+  const { languageCode } = source;
+  const directions = structuredClone(source.directions);
   let stageIndex = 0;
   const reportProgress = (message, stageFraction = 0) =>
     onProgress?.({ languageCode, message, progress: (stageIndex + stageFraction) / STAGE_COUNT });
@@ -110,6 +114,8 @@ export async function buildPack(source, { packsDirectory, resolveModelDirectory,
   for (const name of DIRECTION_NAMES) {
     reportProgress(`Compiling and testing ${directions[name].model}`);
     try {
+      const { license } = directions[name];
+      directions[name].license = await resolveLicense(modelDirectories[name], license);
       const result = await compileDirection(source, name, modelDirectories[name], texts);
       compiledModels[name] = result.compiledModel;
       texts = result.outputs;
@@ -121,5 +127,5 @@ export async function buildPack(source, { packsDirectory, resolveModelDirectory,
   assertRoundTrip(texts);
 
   reportProgress('Compressing');
-  return writePack(packsDirectory, source, compiledModels);
+  return writePack(packsDirectory, { ...source, directions }, compiledModels);
 }

@@ -61,6 +61,7 @@ async function transferFile(url, filePath, onProgress) {
       yield chunk;
     }
   }
+  await mkdir(path.dirname(filePath), { recursive: true });
   const output = createWriteStream(partialPath, { flags: start > 0 ? 'r+' : 'w', start });
   await pipeline(response.body, reportProgress, output);
 
@@ -92,7 +93,13 @@ export function createHubModelStore({
       }
     }
 
-    await mkdir(modelDirectory, { recursive: true });
+    const downloadOptionalFile = (...parameters) =>
+      downloadFile(...parameters).catch((error) => {
+        if (!isModelUnavailable(error)) throw error;
+      });
+
+    // The weights arrive last, so they mark a complete directory.
+    if (WEIGHT_FILE_NAMES.some(hasFile)) return modelDirectory;
     await downloadFile('config.json');
     const { tokenizerFileNames } = await readArchitecture(modelDirectory);
     for (const fileName of tokenizerFileNames) await downloadFile(fileName);
@@ -100,12 +107,9 @@ export function createHubModelStore({
     if ((await readJsonFile(configPath, {})).separate_vocabs)
       await downloadFile('target_vocab.json');
 
-    if (!WEIGHT_FILE_NAMES.some(hasFile)) {
-      await downloadFile(WEIGHT_FILE_NAMES[0], onProgress).catch((error) => {
-        if (!isModelUnavailable(error)) throw error;
-        return downloadFile(WEIGHT_FILE_NAMES[1], onProgress);
-      });
-    }
+    await downloadOptionalFile('README.md');
+    await downloadOptionalFile(WEIGHT_FILE_NAMES[0], onProgress);
+    if (!hasFile(WEIGHT_FILE_NAMES[0])) await downloadFile(WEIGHT_FILE_NAMES[1], onProgress);
     return modelDirectory;
   };
 }

@@ -3,6 +3,7 @@
  * go through fromEnglish, and its output goes back through toEnglish.
  */
 import { getLanguage } from '../../src/data/languages.js';
+import { computeChrf } from '../eval/chrf.js';
 import { loadCompiledModel } from './compileModel.js';
 
 // Each sentence with a word that a round trip should preserve.
@@ -20,6 +21,8 @@ const KEYWORDS_BY_TEXT = {
 export const SMOKE_TEST_TEXTS = Object.keys(KEYWORDS_BY_TEXT);
 
 const MAX_STEPS = 128;
+// Rounding rewords an occasional sentence; saturation or an outlier destroys most of them.
+const MIN_AGREEMENT_CHRF = 70;
 const UNICODE_SCRIPTS = { Hans: 'Han', Hant: 'Han', Jpan: 'Hiragana', Kore: 'Hangul' };
 
 function assertMajority(values, predicate, description) {
@@ -48,6 +51,17 @@ export function assertTranslated(inputs, outputs, targetLang) {
   const scriptPattern = new RegExp(`\\p{Script=${UNICODE_SCRIPTS[script] ?? script}}`, 'u');
   assertMajority(outputs, (text, index) => text !== inputs[index], 'differ from their input');
   assertMajority(outputs, (text) => scriptPattern.test(text), `use script=${script}`);
+}
+
+export function assertAgreement(quantizedOutputs, floatOutputs) {
+  const chrf = computeChrf(
+    quantizedOutputs,
+    floatOutputs.map((text) => text ?? ''),
+  );
+  if (chrf >= MIN_AGREEMENT_CHRF) return;
+  throw new Error(
+    `Smoke test failed: int8 agrees with float32 at chrF=${chrf.toFixed(1)}, below ${MIN_AGREEMENT_CHRF}`,
+  );
 }
 
 export function assertRoundTrip(outputs) {

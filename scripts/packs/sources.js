@@ -41,3 +41,11 @@ export function getDevelopmentSource(languageCode) {
     },
   };
 }
+
+/** Returns `{ sourceModel, license, credit }` for each distinct model of the release packs. */
+export function listModelCredits() {
+  const credits = SOURCE_LANGUAGE_CODES.flatMap((languageCode) =>
+    Object.values(getReleaseSource(languageCode).directions),
+  ).map(({ model, license, credit }) => [model, { sourceModel: model, license, credit }]);
+  return [...new Map(credits).values()];
+}

@@ -6,6 +6,39 @@ const ENCODER_EMBEDDING = 'model.encoder.embed_tokens.weight';
 const DECODER_EMBEDDING = 'model.decoder.embed_tokens.weight';
 const PROJECTION = 'lm_head.weight';
 
+const LANGUAGE_TOKEN = /^>>\w+<<$/;
+const CONTROL_TOKENS = ['<s>', '</s>', '<unk>', '<pad>'];
+
+// The largest embedding that keeps a base model within its size limit.
+const MAX_VOCABULARY_SIZE = 63500;
+
+function isTextToken(text) {
+  return !CONTROL_TOKENS.includes(text) && !LANGUAGE_TOKEN.test(text) && !text.includes(' ');
+}
+
+/**
+ * Returns the `{ text, id }` entries that a training target can have contained. That excludes the
+ * source segmenter's pieces, except single characters, and so halves a joint output projection.
+ */
+function selectTargetPieces(tokenIds, source, target) {
+  const [sourceTexts, targetTexts] = [source, target].map(
+    ({ pieces, bytePieces }) => new Set([...pieces, ...bytePieces].map(({ text }) => text)),
+  );
+  const entries = Array.from(tokenIds, ([text, id]) => ({ text, id })).filter(({ text }) =>
+    isTextToken(text),
+  );
+  // Runs of rare characters that neither segmenter knows. Marian assigns IDs by frequency.
+  const rareEntries = entries
+    .filter(({ text }) => !sourceTexts.has(text) && !targetTexts.has(text))
+    .sort((first, second) => first.id - second.id);
+  const rareLimit = Math.max(0, MAX_VOCABULARY_SIZE - (entries.length - rareEntries.length));
+  const isSourceCharacter = (text) => sourceTexts.has(text) && [...text].length === 1;
+  return [
+    ...entries.filter(({ text }) => targetTexts.has(text) || isSourceCharacter(text)),
+    ...rareEntries.slice(0, rareLimit),
+  ];
+}
+
 /** Marian segments with a .spm file but takes token IDs from vocab.json. */
 export async function readMarianVocabulary(modelDirectory, { targetToken }) {
   const resolvePath = (fileName) => path.join(modelDirectory, fileName);
@@ -19,16 +52,17 @@ export async function readMarianVocabulary(modelDirectory, { targetToken }) {
   const source = await readSentencePieceModel(resolvePath('source.spm'));
   const target = await readSentencePieceModel(resolvePath('target.spm'));
 
-  const languageTokens = [...sourceIds.keys()].filter((text) => /^>>\w+<<$/.test(text));
+  const languageTokens = [...sourceIds.keys()].filter((text) => LANGUAGE_TOKEN.test(text));
   if (targetToken ? !languageTokens.includes(targetToken) : languageTokens.length > 1) {
     throw new Error(
       `targetToken=${targetToken} is not among the model's tokens: ${languageTokens.join(' ')}`,
     );
   }
 
-  // A joint vocabulary also holds pieces that only the source segmenter produces. No training
-  // target contained them, except single characters, which pass through any segmenter.
-  const targetTexts = new Set(target.pieces.map(({ text }) => text));
+  const sourceTexts = new Set(source.pieces.map(({ text }) => text));
+  const rareSourceTokens = [...sourceIds].filter(
+    ([text]) => !sourceTexts.has(text) && isTextToken(text),
+  );
   const unknownTokenId = sourceIds.get('<unk>');
   return {
     characterMap: source.characterMap,
@@ -36,9 +70,9 @@ export async function readMarianVocabulary(modelDirectory, { targetToken }) {
       ...piece,
       id: sourceIds.get(piece.text) ?? unknownTokenId,
     })),
-    targetPieces: [...targetIds]
-      .filter(([text]) => targetTexts.has(text) || [...text].length === 1)
-      .map(([text, id]) => ({ text, id })),
+    targetPieces: selectTargetPieces(targetIds, source, target),
+    byteTokenIds: source.bytePieces.map(({ text }) => sourceIds.get(text) ?? unknownTokenId),
+    rareSourceTokens: targetIds === sourceIds ? null : rareSourceTokens,
     prefixTokenIds: targetToken ? [sourceIds.get(targetToken)] : [],
     unknownTokenId,
     endTokenId: sourceIds.get('</s>'),

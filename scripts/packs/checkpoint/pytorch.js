@@ -5,6 +5,8 @@
 import { unzipSync } from 'fflate';
 import { BufferReader, Parser } from 'pickleparser';
 
+const LEGACY_MAGIC = Buffer.from('80028a0a6cfc9c46f9206aa850192e', 'hex');
+
 const STORAGE_TYPES = {
   'torch.FloatStorage': { dtype: 'F32', elementSize: 4 },
   'torch.HalfStorage': { dtype: 'F16', elementSize: 2 },
@@ -54,9 +56,10 @@ function readZipFormat(buffer) {
 function readLegacyFormat(buffer) {
   const storages = new Map();
   const reader = new BufferReader(buffer);
-  // The first three pickles are a magic number, a protocol version and system information.
-  const pickles = Array.from({ length: 5 }, () => createParser(storages).read(reader));
-  const [stateDict, storageKeys] = pickles.slice(3);
+  reader.skip(LEGACY_MAGIC.length);
+  // The first two pickles are a protocol version and system information.
+  const pickles = Array.from({ length: 4 }, () => createParser(storages).read(reader));
+  const [stateDict, storageKeys] = pickles.slice(2);
   let offset = reader.position;
   for (const key of storageKeys) {
     const storage = storages.get(key);
@@ -86,6 +89,9 @@ function readContiguousBytes({ storage: { bytes, elementSize }, offset, shape, s
 /** Returns a Map from tensor name to `{ dtype, shape, bytes }`. */
 export function indexPytorchTensors(buffer) {
   const isZip = buffer.toString('latin1', 0, 2) === 'PK';
+  if (!isZip && !LEGACY_MAGIC.equals(buffer.subarray(0, LEGACY_MAGIC.length))) {
+    throw new Error('The file is not a PyTorch checkpoint');
+  }
   const stateDict = isZip ? readZipFormat(buffer) : readLegacyFormat(buffer);
   return new Map(
     Object.entries(stateDict)

@@ -39,6 +39,13 @@ export async function readCheckpoint(modelDirectory, source = {}) {
     ...describeModel(config, await openTensors(modelDirectory)),
     startTokenId: config.decoder_start_token_id,
     endTokenId: config.eos_token_id,
+    inputTokenIds: [
+      vocabulary.endTokenId,
+      vocabulary.unknownTokenId,
+      ...vocabulary.prefixTokenIds,
+      ...vocabulary.byteTokenIds,
+      ...vocabulary.sourcePieces.map(({ id }) => id),
+    ],
     outputTokenIds: Int32Array.from(outputTokenIds).sort(),
   };
   return { model, vocabulary };

@@ -14,7 +14,6 @@ export const SentencePieceModel = protobuf
       optional int32 modelType = 3 [default = 1];
       optional bool splitsByWhitespace = 22 [default = true];
       optional bool hasWhitespaceSuffix = 24;
-      optional bool hasByteFallback = 35;
     }
     message Normalizer {
       optional bytes characterMap = 2;
@@ -31,6 +30,7 @@ export const SentencePieceModel = protobuf
 
 const NORMAL_PIECE = 1;
 const USER_DEFINED_PIECE = 4;
+const BYTE_PIECE = 6;
 const UNIGRAM_MODEL = 1;
 
 function findUnsupportedFeature({ pieces, trainer, normalizer }) {
@@ -38,7 +38,6 @@ function findUnsupportedFeature({ pieces, trainer, normalizer }) {
     'a model_type other than unigram': trainer.modelType !== UNIGRAM_MODEL,
     'split_by_whitespace=false': !trainer.splitsByWhitespace,
     'treat_whitespace_as_suffix=true': trainer.hasWhitespaceSuffix,
-    'byte_fallback=true': trainer.hasByteFallback,
     'add_dummy_prefix=false': !normalizer.addsDummyPrefix,
     'remove_extra_whitespaces=false': !normalizer.removesExtraWhitespace,
     user_defined_symbols: pieces.some((piece) => piece.type === USER_DEFINED_PIECE),
@@ -46,7 +45,7 @@ function findUnsupportedFeature({ pieces, trainer, normalizer }) {
   return Object.keys(features).find((name) => features[name]);
 }
 
-/** Reads a .spm file as `{ pieces: [{ text, score, id }], characterMap }`, without control pieces. */
+/** Reads a .spm file as `{ pieces, bytePieces, characterMap }`. A piece is `{ text, score, id }`. */
 export async function readSentencePieceModel(filePath) {
   let model;
   try {
@@ -56,10 +55,13 @@ export async function readSentencePieceModel(filePath) {
   }
   const feature = findUnsupportedFeature(model);
   if (feature) throw new Error(`${filePath} uses ${feature}, which the tokenizer does not support`);
+  const selectPieces = (pieceType) =>
+    model.pieces.flatMap(({ text, score, type }, id) =>
+      type === pieceType ? [{ text, score, id }] : [],
+    );
   return {
-    pieces: model.pieces.flatMap(({ text, score, type }, id) =>
-      type === NORMAL_PIECE ? [{ text, score, id }] : [],
-    ),
+    pieces: selectPieces(NORMAL_PIECE),
+    bytePieces: selectPieces(BYTE_PIECE),
     characterMap: Uint8Array.from(model.normalizer.characterMap),
   };
 }

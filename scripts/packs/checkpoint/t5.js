@@ -14,6 +14,8 @@ export async function readT5Vocabulary(modelDirectory, { prompt = '' }) {
     characterMap,
     sourcePieces: pieces,
     targetPieces: pieces,
+    byteTokenIds: [],
+    rareSourceTokens: [],
     prefixTokenIds: [],
     unknownTokenId: UNKNOWN_TOKEN_ID,
     endTokenId: END_TOKEN_ID,

@@ -8,6 +8,7 @@
  * every cache, so it runs only once a share of the rows has finished.
  */
 import { BOOL, FLOAT, GraphBuilder, INT32, INT64 } from './GraphBuilder.js';
+import { pruneEmbeddings } from './pruneEmbeddings.js';
 import { addSourceLayout, addTrueIndices } from './sourceLayout.js';
 import { addDecoderStep, addEncoder, createEmbedder } from './transformer.js';
 import { createWeightOperations } from './weights.js';
@@ -30,7 +31,8 @@ function selectCache(prefix, state) {
 
 function addNextTokenIds(graph, model, hidden) {
   const { operations, projection, outputTokenIds } = model;
-  const logits = operations.addProjection(graph, hidden, projection, outputTokenIds);
+  const outputRows = outputTokenIds.map((tokenId) => model.embeddingRows[tokenId]);
+  const logits = operations.addProjection(graph, hidden, projection, outputRows);
   const columns = graph.addNode('ArgMax', [logits], { axis: 1, keepdims: 0 });
   return graph.addNode('Gather', [graph.addTensor(outputTokenIds), columns]);
 }
@@ -115,7 +117,7 @@ function addSearchLoop(graph, model, { rowCount, maxSteps, crossCache, paddingBi
 
 /** Returns the .onnx bytes of a model description. `precision` is 'int8' or 'float32'. */
 export function compileGraph(description, precision) {
-  const model = { ...description, operations: createWeightOperations(precision) };
+  const model = { ...pruneEmbeddings(description), operations: createWeightOperations(precision) };
   const graph = new GraphBuilder();
   const tokenIds = graph.addInput('tokenIds', INT32, ['rowCount', 'sourceLength']);
   const tokenCounts = graph.addInput('tokenCounts', INT32, ['rowCount']);

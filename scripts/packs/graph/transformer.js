@@ -66,8 +66,9 @@ export function createEmbedder(rootGraph, model, embedding, positionCount) {
     model.hasSinusoidalPositions &&
     addSinusoidalPositions(rootGraph, positionCount, embedding.shape[1]);
   return (graph, tokenIds, positions) => {
+    const rowIndices = graph.addNode('Gather', [graph.addTensor(model.embeddingRows), tokenIds]);
     const scaled = graph.addNode('Mul', [
-      model.operations.addLookup(graph, tokenIds, embedding),
+      model.operations.addLookup(graph, rowIndices, embedding),
       graph.addFloat(model.embeddingScale),
     ]);
     if (!positionTable) return scaled;

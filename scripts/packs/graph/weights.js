@@ -2,8 +2,8 @@
  * The operations that read weights, per precision. Matrices have PyTorch's [output, input] layout.
  * - `addLinear` applies a `{ weight, bias }` layer.
  * - `addRowScaledLinear` does so for input rows whose magnitudes differ widely.
- * - `addLookup` returns the float rows `tokenIds` of an embedding.
- * - `addProjection` applies only the rows of a layer that the Int32Array `tokenIds` lists. Its
+ * - `addLookup` returns the float rows `rowIndices` of an embedding.
+ * - `addProjection` applies only the rows of a layer that the Int32Array `rowIndices` lists. Its
  *   logits may be offset by a constant per input row.
  */
 import { FLOAT } from './GraphBuilder.js';
@@ -20,8 +20,10 @@ function addTransposed(graph, values, shape) {
 }
 
 // The runtime folds these nodes at load time, so the file stores a tied embedding only once.
-function addSelectedColumns(graph, table, tokenIds) {
-  return graph.addNode('Transpose', [graph.addNode('Gather', [table, graph.addTensor(tokenIds)])]);
+function addSelectedColumns(graph, table, rowIndices) {
+  return graph.addNode('Transpose', [
+    graph.addNode('Gather', [table, graph.addTensor(rowIndices)]),
+  ]);
 }
 
 function addBias(graph, input, biasValues) {
@@ -37,13 +39,16 @@ function createFloatOperations() {
   return {
     addLinear,
     addRowScaledLinear: addLinear,
-    addLookup(graph, tokenIds, { shape, values }) {
-      return graph.addNode('Gather', [graph.addTensor(values, shape), tokenIds]);
+    addLookup(graph, rowIndices, { shape, values }) {
+      return graph.addNode('Gather', [graph.addTensor(values, shape), rowIndices]);
     },
-    addProjection(graph, input, { weight, bias }, tokenIds) {
+    addProjection(graph, input, { weight, bias }, rowIndices) {
       const table = graph.addTensor(weight.values, weight.shape);
-      const product = graph.addNode('MatMul', [input, addSelectedColumns(graph, table, tokenIds)]);
-      return addBias(graph, product, selectValues(bias?.values, tokenIds));
+      const product = graph.addNode('MatMul', [
+        input,
+        addSelectedColumns(graph, table, rowIndices),
+      ]);
+      return addBias(graph, product, selectValues(bias?.values, rowIndices));
     },
   };
 }
@@ -78,24 +83,24 @@ function createQuantizedOperations() {
       const product = addLinear(graph, graph.addNode('Div', [input, magnitudes]), { weight });
       return addBias(graph, graph.addNode('Mul', [product, magnitudes]), bias?.values);
     },
-    addLookup(graph, tokenIds, embedding) {
+    addLookup(graph, rowIndices, embedding) {
       const { values, scales, means, deviations } = getQuantizedEmbedding(embedding);
-      const rows = graph.addNode('Gather', [graph.addTensor(values, embedding.shape), tokenIds]);
+      const rows = graph.addNode('Gather', [graph.addTensor(values, embedding.shape), rowIndices]);
       const standardized = graph.addNode('Mul', [
         graph.addNode('Cast', [rows], { to: FLOAT }),
-        graph.addNode('Gather', [graph.addTensor(scales, [scales.length, 1]), tokenIds]),
+        graph.addNode('Gather', [graph.addTensor(scales, [scales.length, 1]), rowIndices]),
       ]);
       const centered = graph.addNode('Mul', [standardized, graph.addTensor(deviations)]);
       return addBias(graph, centered, means);
     },
-    addProjection(graph, input, { weight, bias }, tokenIds) {
+    addProjection(graph, input, { weight, bias }, rowIndices) {
       const { values, scales, deviations } = getQuantizedEmbedding(weight);
       return addQuantizedProduct(
         graph,
         graph.addNode('Mul', [input, graph.addTensor(deviations)]),
-        addSelectedColumns(graph, graph.addTensor(values, weight.shape), tokenIds),
-        selectValues(scales, tokenIds),
-        selectValues(bias?.values, tokenIds),
+        addSelectedColumns(graph, graph.addTensor(values, weight.shape), rowIndices),
+        selectValues(scales, rowIndices),
+        selectValues(bias?.values, rowIndices),
       );
     },
   };

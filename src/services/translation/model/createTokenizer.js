@@ -2,14 +2,21 @@ import { createNormalizer, WORD_BOUNDARY } from './createNormalizer.js';
 
 const UNKNOWN_PIECE = -1;
 const UNKNOWN_PENALTY = 10;
+const BYTE_PIECES = /(?:<0x[0-9A-F]{2}>)+/g;
+
+function decodeBytePieces(pieces) {
+  return new TextDecoder().decode(Uint8Array.from(pieces.match(/0x../g), Number));
+}
 
 /**
  * A SentencePiece unigram tokenizer. `definition` is a pack's tokenizer.json and `characterMap`
  * the bytes of its normalizer. Text that spells a control token, such as "</s>", stays text.
  */
 export function createTokenizer(definition, characterMap) {
-  const { sourcePieces, sourceTokenIds, targetPieces } = definition;
-  const { prefixTokenIds, unknownTokenId, endTokenId } = definition;
+  const { sourceTokenIds, byteTokenIds, prefixTokenIds, unknownTokenId, endTokenId } = definition;
+  const sourcePieces = definition.sourcePieces.split(' ');
+  const targetPieces = definition.targetPieces.split(' ');
+  let rareTokenIds = null;
   const normalizeText = createNormalizer(characterMap);
   const pieceScores = new Float32Array(definition.sourceScores);
   const pieceIndices = new Map();
@@ -20,7 +27,12 @@ export function createTokenizer(definition, characterMap) {
     if (sourcePieces[index].length > maxPieceLength) maxPieceLength = sourcePieces[index].length;
     if (pieceScores[index] < minScore) minScore = pieceScores[index];
   }
-  const unknownScore = minScore - UNKNOWN_PENALTY;
+  const unknownScore = Math.fround(minScore - UNKNOWN_PENALTY);
+  // A Marian vocabulary can lack some of its segmenter's pieces.
+  const textsWithoutId = sourcePieces
+    .filter((_, index) => sourceTokenIds[index] === unknownTokenId)
+    .map((piece) => piece.replace(WORD_BOUNDARY, ''));
+  const isKnownCharacter = (character) => character === ' ' || pieceIndices.has(character);
 
   /** Viterbi search. Returns the last piece of the best path to each offset, and its start. */
   function findBestPaths(text) {
@@ -40,7 +52,7 @@ export function createTokenizer(definition, characterMap) {
         const pieceIndex = pieceIndices.get(text.slice(start, end)) ?? UNKNOWN_PIECE;
         if (pieceIndex === UNKNOWN_PIECE && end !== characterEnd) continue;
         const pieceScore = pieceIndex === UNKNOWN_PIECE ? unknownScore : pieceScores[pieceIndex];
-        const score = pathScores[start] + pieceScore;
+        const score = Math.fround(pathScores[start] + pieceScore);
         if (score > pathScores[end]) {
           pathScores[end] = score;
           pieceStarts[end] = start;
@@ -52,7 +64,18 @@ export function createTokenizer(definition, characterMap) {
     return { pieceStarts, lastPieces };
   }
 
-  /** Returns `{ tokenId, start, end }` per token. A run of unknown characters is one token. */
+  /** Encodes a run of characters that no source piece covers. */
+  function encodeUnknownRun(run) {
+    if (byteTokenIds.length > 0) {
+      return Array.from(new TextEncoder().encode(run), (byte) => byteTokenIds[byte]);
+    }
+    rareTokenIds ??= new Map(
+      definition.rareSourceTokens ?? targetPieces.map((piece, tokenId) => [piece, tokenId]),
+    );
+    return [rareTokenIds.get(run) ?? unknownTokenId];
+  }
+
+  /** Returns `{ tokenId, start, end }` per piece, with `unknownRun` where there is no piece. */
   function segmentText(text) {
     const { normalizedText, starts, ends } = normalizeText(text);
     const { pieceStarts, lastPieces } = findBestPaths(normalizedText);
@@ -62,7 +85,8 @@ export function createTokenizer(definition, characterMap) {
       let start = pieceStarts[end];
       while (isUnknown && lastPieces[start] === UNKNOWN_PIECE) start = pieceStarts[start];
       const tokenId = isUnknown ? unknownTokenId : sourceTokenIds[lastPieces[end]];
-      tokens.push({ tokenId, start: starts[start], end: ends[end - 1] });
+      const unknownRun = isUnknown ? normalizedText.slice(start, end) : null;
+      tokens.push({ tokenId, unknownRun, start: starts[start], end: ends[end - 1] });
       end = start;
     }
     return tokens.reverse();
@@ -71,11 +95,19 @@ export function createTokenizer(definition, characterMap) {
   return {
     /** Returns the model's input: the language prefix, the tokens of `text` and the end token. */
     encode(text) {
-      return [...prefixTokenIds, ...segmentText(text).map(({ tokenId }) => tokenId), endTokenId];
+      const tokenIds = segmentText(text).flatMap(({ tokenId, unknownRun }) =>
+        unknownRun ? encodeUnknownRun(unknownRun) : tokenId,
+      );
+      return [...prefixTokenIds, ...tokenIds, endTokenId];
     },
 
-    /** Returns the ordered, disjoint ranges of `text` that the vocabulary cannot represent. */
+    /** Returns the ordered, disjoint ranges of `text` that no source piece represents. */
     findUnknownSpans(text) {
+      if (
+        [...text].every(isKnownCharacter) &&
+        !textsWithoutId.some((piece) => text.includes(piece))
+      )
+        return [];
       const spans = [];
       for (const { tokenId, start, end } of segmentText(text)) {
         if (tokenId !== unknownTokenId) continue;
@@ -89,7 +121,11 @@ export function createTokenizer(definition, characterMap) {
     /** Control tokens and the unknown token decode to nothing. */
     decode(tokenIds) {
       const pieces = tokenIds.map((tokenId) => targetPieces[tokenId]);
-      return pieces.join('').replaceAll(WORD_BOUNDARY, ' ').trim();
+      return pieces
+        .join('')
+        .replace(BYTE_PIECES, decodeBytePieces)
+        .replaceAll(WORD_BOUNDARY, ' ')
+        .trim();
     },
   };
 }
