@@ -64,6 +64,7 @@ function getWindowType(packageName = '') {
 }
 
 export function parseViewHierarchy(xml) {
+  if (xml === '') throw new Error('The document is empty');
   const document = parser.parse(xml, true);
   const views = findViews(document);
   if (views.length === 0 && !document.some((element) => element.hierarchy)) {

@@ -12,7 +12,10 @@ import {
 
 const MIN_REMAINING_SHARE = 0.4;
 const CONTROL_INSET_SP = 8;
-const MIN_PADDED_CONTROL_HEIGHT_SP = 36;
+
+// A control of this height centres one line. A taller one can have text in its corner.
+const PADDED_HEIGHT_SP = { minimum: 36, maximum: 64 };
+
 const GROWTH_GAP_SP = 2;
 
 // OCR bounds touch the ink. These multiples of the font size add room for its blurred edge.
@@ -23,18 +26,21 @@ const HORIZONTAL = { start: 'left', end: 'right' };
 const VERTICAL = { start: 'top', end: 'bottom' };
 
 /** The area that hides the source text and leaves a control's border and corners visible. */
-function getCoverBounds({ bounds, source, fontSize, isControl }, fontScale) {
+function getCoverBounds({ bounds, source, fontSize, isControl, alignment }, fontScale) {
   if (source === 'ocr' && fontSize) {
     const margin = fontSize * INK_MARGIN;
     const missingHeight = fontSize * MIN_INK_COVER_HEIGHT - getHeight(bounds);
     return inflateRect(bounds, margin, Math.max(margin, missingHeight / 2));
   }
-  const isPadded = isControl && getHeight(bounds) >= MIN_PADDED_CONTROL_HEIGHT_SP * fontScale;
-  return isPadded ? inflateRect(bounds, -CONTROL_INSET_SP * fontScale) : bounds;
+  const heightSp = getHeight(bounds) / fontScale;
+  const isPadded =
+    isControl && heightSp >= PADDED_HEIGHT_SP.minimum && heightSp <= PADDED_HEIGHT_SP.maximum;
+  const inset = isPadded ? CONTROL_INSET_SP * fontScale : 0;
+  return inflateRect(bounds, alignment === 'center' ? -inset : -inset / 4, -inset);
 }
 
 export function createLayoutSpace({ blocks, previousBoxes, viewport, fontScale }) {
-  const index = createSpatialIndex(viewport, blocks.length);
+  const index = createSpatialIndex(viewport, blocks.length, Infinity);
   const regions = new Array(blocks.length).fill(null);
   const gap = GROWTH_GAP_SP * fontScale;
 

@@ -3,8 +3,14 @@ import { getHeight, getWidth } from './geometry.js';
 // Text is wider than it is tall.
 const CELL_ASPECT_RATIO = 4;
 
-/** A uniform grid over `area` for about `itemCount` items, each of which has `bounds`. */
-export function createSpatialIndex(area, itemCount) {
+// No readable screen stacks more items on one spot, and the limit keeps the cost linear if one does.
+const DEFAULT_CELL_CAPACITY = 48;
+
+/**
+ * A uniform grid over `area` for about `itemCount` items, each of which has `bounds`. A cell ignores
+ * the items beyond `cellCapacity`.
+ */
+export function createSpatialIndex(area, itemCount, cellCapacity = DEFAULT_CELL_CAPACITY) {
   const cellCount = itemCount / 2 + 1;
   const gridRatio = getWidth(area) / getHeight(area) / CELL_ASPECT_RATIO;
   const columnCount = Math.ceil(Math.min(Math.sqrt(cellCount * gridRatio), cellCount)) || 1;
@@ -32,7 +38,7 @@ export function createSpatialIndex(area, itemCount) {
 
   return {
     insertItem(item) {
-      listCells(item.bounds).forEach((cell) => cell.push(item));
+      listCells(item.bounds).forEach((cell) => cell.length < cellCapacity && cell.push(item));
     },
 
     findIntersecting(rect) {

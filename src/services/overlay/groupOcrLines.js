@@ -8,6 +8,7 @@ import { CJK_CHARACTER, LETTER_OR_DIGIT } from './textPatterns.js';
 // In multiples of the font size.
 const ALIGNMENT_TOLERANCE = 0.4;
 const NEIGHBOR_DISTANCE = 6;
+const MAX_NEIGHBOR_SIZE_DIFFERENCE = 0.25;
 const MAX_SAME_SIZE_RATIO = 1.14;
 
 const EDGES = [
@@ -47,6 +48,9 @@ function detectAlignment({ bounds, fontSize, lineBounds }, index) {
       ? lineBounds
       : index
           .findIntersecting(inflateRect(bounds, 0, fontSize * NEIGHBOR_DISTANCE))
+          .filter(
+            (neighbor) => Math.abs(neighbor.fontSize / fontSize - 1) < MAX_NEIGHBOR_SIZE_DIFFERENCE,
+          )
           .map((neighbor) => neighbor.bounds);
   const tolerance = fontSize * ALIGNMENT_TOLERANCE;
   let best = { alignment: lineBounds.length > 1 ? 'left' : 'center', count: 1 };

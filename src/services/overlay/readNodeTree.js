@@ -75,6 +75,7 @@ export function readNodeTree(nodes, windowBounds, fontScale) {
       kind,
       parent,
       depth: parent.depth + 1,
+      lastDescendantIndex: index,
       bounds: node.isVisible === false ? null : bounds,
       childClip: isScrollContainer ? bounds : clip,
       scrollContainer: isScrollContainer ? node : parent.scrollContainer,
@@ -82,6 +83,11 @@ export function readNodeTree(nodes, windowBounds, fontScale) {
       text: readDrawnText(node, kind, fontScale),
     });
   });
+
+  for (let index = elements.length - 1; index > 0; index -= 1) {
+    const { parent, lastDescendantIndex } = elements[index];
+    parent.lastDescendantIndex = Math.max(parent.lastDescendantIndex, lastDescendantIndex);
+  }
 
   const visibleElements = elements.filter((element) => element.bounds);
   applyFlutterDescriptions(visibleElements, fontScale);

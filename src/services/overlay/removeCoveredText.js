@@ -10,12 +10,17 @@ const MIN_COLLISION_SHARE = 0.2;
 const MIN_COLLISION_COUNT = 2;
 const MIN_COLLIDING_TEXT_SHARE = 0.3;
 
+function containsElement(ancestor, { index }) {
+  return ancestor.index <= index && index <= ancestor.lastDescendantIndex;
+}
+
 /** Returns the ancestors of two elements that are siblings, or null if one contains the other. */
 function findSiblingLayers(first, second) {
+  if (containsElement(first, second) || containsElement(second, first)) return null;
   let [firstLayer, secondLayer] = [first, second];
   while (firstLayer.depth > secondLayer.depth) firstLayer = firstLayer.parent;
   while (secondLayer.depth > firstLayer.depth) secondLayer = secondLayer.parent;
-  if (firstLayer === secondLayer) return null;
+
   while (firstLayer.parent !== secondLayer.parent) {
     firstLayer = firstLayer.parent;
     secondLayer = secondLayer.parent;
