@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { VIEWFINDER_COLORS } from '../components/camera/CameraButton.js';
 import { CameraNotice } from '../components/camera/CameraNotice.js';
 import { PhotoViewer } from '../components/camera/PhotoViewer.js';
-import { PANEL_TOP, TextPanel } from '../components/camera/TextPanel.js';
+import { PHOTO_SHARE, TextPanel } from '../components/camera/TextPanel.js';
 import { Screen } from '../components/common/Screen.js';
 import { LanguagePairControl } from '../components/language/LanguagePairControl.js';
 import { IconButton } from '../design/IconButton.js';
@@ -23,6 +23,8 @@ export function PhotoScreen({ route }) {
   const { camera } = useServices();
   const pairControlRef = useRef(null);
   const [viewSize, handleLayout] = useViewSize();
+  const [contentSize, handleContentLayout] = useViewSize();
+  const isLandscape = contentSize?.width > contentSize?.height;
   const [hasConsent, setHasConsent] = useState(route.params.hasConsent);
   const { openGallery, isImporting, saveText } = useCameraActions();
   const { overlay, textBounds, error, retry } = usePhotoOverlay({ image, origin, hasConsent });
@@ -68,8 +70,11 @@ export function PhotoScreen({ route }) {
         detectedLang={overlay?.sourceLang}
         style={styles.pair}
       />
-      <View style={styles.content}>
-        <View style={styles.viewer} onLayout={handleLayout}>
+      <View style={styles.content} onLayout={handleContentLayout}>
+        <View
+          style={[styles.viewer, isLandscape ? styles.leftPane : styles.topPane]}
+          onLayout={handleLayout}
+        >
           {viewSize && (
             <PhotoViewer
               key={image.uri}
@@ -84,6 +89,7 @@ export function PhotoScreen({ route }) {
           key={image.uri}
           overlay={overlay}
           notice={renderNotice()}
+          isBesidePhoto={isLandscape}
           onSave={() => saveText(overlay, origin)}
         />
       </View>
@@ -94,7 +100,9 @@ export function PhotoScreen({ route }) {
 const styles = StyleSheet.create({
   pair: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
   content: { flex: 1 },
-  viewer: { height: PANEL_TOP, overflow: 'hidden', backgroundColor: VIEWFINDER_COLORS.surface },
+  viewer: { overflow: 'hidden', backgroundColor: VIEWFINDER_COLORS.surface },
+  topPane: { height: PHOTO_SHARE },
+  leftPane: { flex: 1, width: PHOTO_SHARE },
   progress: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -133,7 +133,7 @@ test('reads a game and a manga page through OCR', async ({ page, phone }) => {
   await phone.openApp('Game');
   await translateScreen(page);
   await expect(getOverlays(page)).toContainText([
-    'The lighthouse has been dark for three nights.',
+    'The light has been out for three days.',
     "I'll leave right away.",
   ]);
   await phone.openApp('Manga');

@@ -22,7 +22,7 @@ test('camera', async ({ page, phone, captureScreen }) => {
   await phone.tap('Translate online');
   await captureScreen('camera-consent');
   await installPack(page, 'fr');
-  await expectCameraBox(page, 'Bread and service');
+  await expectCameraBox(page, 'All our produce');
   await captureScreen('camera-live');
 
   await selectCameraScene(phone, 'Handwritten note (French)');
@@ -39,7 +39,7 @@ test('camera', async ({ page, phone, captureScreen }) => {
   await expect(page.locator('.gallery-item canvas[data-ready]')).toHaveCount(5);
   await captureScreen('camera-gallery');
   await pickGalleryPhoto(page, 'Menu');
-  await expectCameraBox(page, 'Bread and service');
+  await expectCameraBox(page, 'All our produce');
   await page.getByTestId('camera-photo').hover();
   await captureScreen('camera-photo');
   await phone.tap('Expand the text list');

@@ -63,7 +63,7 @@ export function LiveCamera({ actions, onRestart }) {
       <camera.Preview
         ref={previewRef}
         isTorchOn={isTorchOn}
-        onReady={() => setStatus('ready')}
+        onReady={() => setStatus((current) => (current === 'freezing' ? current : 'ready'))}
         onError={() => setStatus('failed')}
       />
       {overlay && (

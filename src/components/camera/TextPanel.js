@@ -11,18 +11,20 @@ import { CopyButton } from '../common/CopyButton.js';
 import { EngineBadge } from '../common/EngineBadge.js';
 import { TextRow } from './TextRow.js';
 
-/** The share of its parent's height that the collapsed panel leaves to the photo. */
-export const PANEL_TOP = '60%';
+/** The share of its parent that the collapsed panel leaves to the photo. */
+export const PHOTO_SHARE = '60%';
 
 /** A photo's text as a list, below any `notice`. It can expand over the photo. */
-export function TextPanel({ overlay, notice, onSave }) {
+export function TextPanel({ overlay, notice, isBesidePhoto, onSave }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [isExpanded, setIsExpanded] = useState(false);
   const hasTranslation = Boolean(overlay?.engine);
-  const top = isExpanded && hasTranslation ? 0 : PANEL_TOP;
+  const position = {
+    [isBesidePhoto ? 'left' : 'top']: isExpanded && hasTranslation ? 0 : PHOTO_SHARE,
+  };
   return (
-    <View style={[StyleSheet.absoluteFill, { top, backgroundColor: colors.background }]}>
+    <View style={[StyleSheet.absoluteFill, position, { backgroundColor: colors.background }]}>
       {hasTranslation && (
         <View style={[styles.toolbar, { borderColor: colors.divider }]}>
           <IconButton

@@ -3,7 +3,7 @@ import { createTextMeasurer } from '../overlay/createTextMeasurer.js';
 import { estimateTextWidth } from '../overlay/estimateTextWidth.js';
 import { summarizeResults } from './summarizeResults.js';
 
-const MAX_WIDTH_RATIO = 1.6;
+const MAX_WIDTH_RATIO = 2.5;
 
 // The estimate needs no native module, so the camera also works on iOS.
 const measureText = createTextMeasurer(estimateTextWidth);

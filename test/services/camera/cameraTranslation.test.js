@@ -131,11 +131,11 @@ describe('photo', () => {
 
   test('translates what it can of mixed text and names the missing pack', async () => {
     const lines = createLines(
-      'Le pain et le service sont compris.',
+      'Tous nos produits sont locaux.',
       'Sus llaves están en su habitación.',
     );
     const overlay = await translateLines(await startCamera(), lines);
-    expect(listBoxTexts(overlay)).toEqual(['Bread and service are included.']);
+    expect(listBoxTexts(overlay)).toEqual(['All our produce is local.']);
     expect(overlay.error.details.languageCodes).toEqual(['es']);
   });
 

@@ -15,11 +15,11 @@ export const FONT_FILES = {
 
 const MENU_ROWS = [
   ['Soupe de légumes', '8 €'],
-  ['Salade de tomates', '9 €'],
-  ['Poulet aux champignons', '18 €'],
-  ['Saumon grillé et riz', '21 €'],
+  ['Risotto aux légumes', '16 €'],
+  ['Porc grillé', '18 €'],
+  ['Salade de fruits', '6 €'],
   ['Gâteau au chocolat', '7 €'],
-  ['Verre de vin rouge', '6 €'],
+  ["Jus d'orange", '4 €'],
 ];
 
 function stackLines(lines, { y, linePitch, ...style }) {
@@ -47,12 +47,12 @@ export const SCENES = {
     label: 'Menu (French)',
     angleDegrees: -2,
     texts: [
-      { text: 'Menu du jour', x: 540, y: 375, size: 60, color: '#7a2620' },
+      { text: 'Menu de la semaine', x: 540, y: 375, size: 54, color: '#7a2620' },
       ...MENU_ROWS.flatMap(([dish, price], index) => [
         { text: dish, x: 272, y: 515 + index * 83, align: 'left' },
         { text: price, x: 808, y: 515 + index * 83, align: 'right' },
       ]),
-      { text: 'Le pain et le service sont compris.', x: 540, y: 1050, size: 28 },
+      { text: 'Tous nos produits sont locaux.', x: 540, y: 1050, size: 28 },
     ].map((item) => ({ family: SERIF, size: 34, color: '#2b2118', ...item })),
   },
   streetSign: {
@@ -73,7 +73,7 @@ export const SCENES = {
     label: 'Handwritten note (French)',
     angleDegrees: 1.5,
     texts: [
-      { text: 'Bienvenue chez nous !', y: 480 },
+      { text: 'Bienvenue à Paris !', y: 480 },
       ...stackLines(['Vos clés sont dans', 'votre chambre.'], { y: 620, linePitch: 74 }),
       ...stackLines(['Merci de fermer cette', 'fenêtre avant de partir.'], {
         y: 840,
@@ -103,9 +103,9 @@ export const SCENES = {
       { text: 'La dernière lumière', y: 95, size: 38 },
       ...stackLines(
         [
-          'Le phare est éteint depuis trois nuits.',
-          'Les bateaux ne peuvent plus rentrer',
-          'au port. Pouvez-vous nous aider ?',
+          'La lumière a disparu depuis trois',
+          'jours. Les bateaux ne peuvent pas',
+          'trouver le port. Aidez-nous !',
         ],
         { x: 72, y: 810, linePitch: 52, align: 'left' },
       ),
