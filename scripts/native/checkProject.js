@@ -21,6 +21,7 @@ const ALLOWED_PERMISSIONS = [
 const KOTLIN_DIRECTORY = 'modules/tapglot-native/android/src/main/java';
 const PATCHED_PACKAGES = [
   '@react-native-ml-kit/text-recognition',
+  'expo-camera',
   'expo-speech',
   'onnxruntime-react-native',
   'react-native-zip-archive',

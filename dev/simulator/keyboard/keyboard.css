@@ -48,6 +48,7 @@
   justify-content: center;
   min-width: 0;
   border-radius: 8px;
+  line-height: 1;
   white-space: nowrap;
 }
 
