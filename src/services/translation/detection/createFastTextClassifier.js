@@ -1,7 +1,7 @@
 // fastText inference in plain JavaScript: the published builds need WebAssembly, which Hermes lacks.
 import { appendHashByte, HASH_SEED, parseFastTextModel } from './parseFastTextModel.js';
 
-const MIN_PROBABILITY = 1e-4;
+const MIN_PROBABILITY = 1e-3;
 const END_OF_SENTENCE_ROW = 0;
 
 const isContinuationByte = (byte) => (byte & 0xc0) === 0x80;

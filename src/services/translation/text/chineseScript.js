@@ -19,10 +19,16 @@ function convertToSimplified(text) {
   return text.replace(/[^么]+/g, (part) => convertText(part, 'tw', 'cn'));
 }
 
+/** Models mix both scripts in one sentence. Characters that are already Traditional are kept. */
 function convertToTraditional(text) {
-  // The phrase dictionary is keyed in Simplified, and models mix both scripts in one sentence.
+  // The phrase dictionary is keyed in Simplified. Every conversion is character for character.
+  const simplifiedText = convertToSimplified(text);
+  const simplifiedCharacters = [...simplifiedText];
   // Everyday Traditional text writes 台, where the dictionary has the formal 臺.
-  return convertText(convertToSimplified(text), 'cn', 'tw').replace(/臺/g, '台');
+  const traditionalCharacters = [...convertText(simplifiedText, 'cn', 'tw').replace(/臺/g, '台')];
+  return Array.from(text, (character, index) =>
+    character === simplifiedCharacters[index] ? traditionalCharacters[index] : character,
+  ).join('');
 }
 
 export function isChineseScriptPair(sourceLang, targetLang) {
