@@ -5,6 +5,7 @@ import { createTextMeasurer } from '../../../src/services/overlay/createTextMeas
 import { createRect } from '../../../src/services/overlay/geometry.js';
 import { WORD_BOUNDARY } from '../../../src/services/translation/model/createNormalizer.js';
 import { createTokenizer } from '../../../src/services/translation/model/createTokenizer.js';
+import { compileTokenizer } from '../../packs/compileTokenizer.js';
 import { createOfflineTranslator } from '../createNodeTranslator.js';
 import { measureMedianMs } from '../measure.js';
 import screenTexts from '../screenBlocks.json' with { type: 'json' };
@@ -30,16 +31,14 @@ function createEchoModel(texts) {
       markedText.slice(start, start + index + 1),
     ),
   );
-  const pieces = [...new Set(substrings.flat())];
-  const definition = {
+  const pieces = [...new Set(substrings.flat())].map((text, id) => ({ text, id, score: -5 }));
+  const definition = compileTokenizer({
     sourcePieces: pieces,
-    sourceScores: pieces.map(() => -5),
-    sourceTokenIds: [...pieces.keys()],
-    targetPieces: [...pieces, '', ''],
+    targetPieces: pieces,
     prefixTokenIds: [],
     unknownTokenId: pieces.length,
     endTokenId: pieces.length + 1,
-  };
+  });
   return {
     ...createTokenizer(definition, new Uint8Array()),
     generate: async (rows) => rows.map((tokenIds) => ({ tokenIds, isComplete: true })),
