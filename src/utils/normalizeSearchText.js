@@ -19,13 +19,14 @@ const CHARACTER_FOLDS = {
 };
 const FOLDED_CHARACTERS = new RegExp(`[${Object.keys(CHARACTER_FOLDS).join('')}]`, 'g');
 
-/** Folds case, accents, character width and whitespace, for substring search. */
+/** Folds case, accents, dashes, character width and whitespace, for substring search. */
 export function normalizeSearchText(text) {
   return text
     .normalize('NFKD')
     .toLowerCase()
     .replace(OPTIONAL_MARKS, '')
     .replace(FOLDED_CHARACTERS, (character) => CHARACTER_FOLDS[character])
+    .replace(/\p{Pd}/gu, '-')
     .normalize('NFC')
     .replace(/\s+/g, ' ')
     .trim();

@@ -10,6 +10,7 @@ test.each([
   ['İSTANBUL ılık', 'istanbul ilik'],
   ['l’eau', "l'eau"],
   ['ＡＢＣ', 'abc'],
+  ['check–in', 'check-in'],
   ['がっこう 한국어', 'がっこう 한국어'],
 ])('normalizeSearchText folds %j to %j', (text, expectedText) => {
   expect(normalizeSearchText(text)).toBe(expectedText);
