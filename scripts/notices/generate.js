@@ -4,7 +4,7 @@ import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import rootPackage from '../../package.json' with { type: 'json' };
 import { exportBundle, ROOT_DIRECTORY } from '../bundle/exportBundle.js';
-import { getReleaseSource, SOURCE_LANGUAGE_CODES } from '../packs/sources.js';
+import { listModelCredits } from '../packs/sources.js';
 import { writeFormattedJson } from '../writeFormattedJson.js';
 import assetNotices from './assetNotices.json' with { type: 'json' };
 
@@ -51,22 +51,13 @@ async function listLibraryNotices() {
 
 function listModelNotices() {
   const modelsByNotice = new Map();
-  for (const languageCode of SOURCE_LANGUAGE_CODES) {
-    for (const { model, credit, license } of Object.values(
-      getReleaseSource(languageCode).directions,
-    )) {
-      const key = JSON.stringify({ publisher: model.split('/')[0], credit, license });
-      modelsByNotice.set(key, (modelsByNotice.get(key) ?? new Set()).add(model));
-    }
+  for (const { sourceModel, credit, license } of listModelCredits()) {
+    const key = JSON.stringify({ publisher: sourceModel.split('/')[0], credit, license });
+    modelsByNotice.set(key, [...(modelsByNotice.get(key) ?? []), sourceModel]);
   }
   return [...modelsByNotice].map(([key, models]) => {
     const { publisher, credit, license } = JSON.parse(key);
-    const paragraphs = [
-      credit,
-      describeLicense(license),
-      MODEL_CHANGES,
-      [...models].sort().join('\n'),
-    ];
+    const paragraphs = [credit, describeLicense(license), MODEL_CHANGES, models.sort().join('\n')];
     return { name: publisher, license, paragraphs };
   });
 }

@@ -1,5 +1,6 @@
 // The log stays on the device, holds no user text, and is written only while `isEnabled()`.
 import { z } from 'zod';
+import { createSerialQueue } from '../../utils/createSerialQueue.js';
 import { createCrashReport } from './createCrashReport.js';
 
 const STORAGE_KEY = 'tapglot.crashReports';
@@ -19,7 +20,7 @@ const recordSchema = z.object({
 });
 
 export function createCrashLog({ keyValueStorage, appVersion, isEnabled }) {
-  let pendingWrite = Promise.resolve();
+  const enqueueWrite = createSerialQueue();
 
   /** Resolves the reports, newest first. Rejects when the stored log is unreadable. */
   async function listReports() {
@@ -36,10 +37,9 @@ export function createCrashLog({ keyValueStorage, appVersion, isEnabled }) {
   return {
     listReports,
     /** Never rejects: a rejection here would be reported as another uncaught error. */
-    recordError(error) {
-      if (isEnabled()) pendingWrite = pendingWrite.then(() => appendReport(error)).catch(() => {});
-      return pendingWrite;
+    async recordError(error) {
+      if (isEnabled()) await enqueueWrite(() => appendReport(error)).catch(() => {});
     },
-    deleteReports: () => pendingWrite.then(() => keyValueStorage.removeItem(STORAGE_KEY)),
+    deleteReports: () => enqueueWrite(() => keyValueStorage.removeItem(STORAGE_KEY)),
   };
 }
