@@ -4,6 +4,12 @@ import { parseSettings, revokeServerTrust } from '../../services/settings/settin
 
 const MAX_RECENT_LANGUAGES = 5;
 
+function prependRecentLanguages(state, languageCodes) {
+  state.recentLanguages = [...new Set([...languageCodes, ...state.recentLanguages])]
+    .filter(getLanguage)
+    .slice(0, MAX_RECENT_LANGUAGES);
+}
+
 const settingsSlice = createSlice({
   name: 'settings',
   // The safe values apply until the stored settings are read.
@@ -16,11 +22,10 @@ const settingsSlice = createSlice({
     setLanguagePair(state, { payload: { feature, sourceLang, targetLang, detectedLang } }) {
       if (feature === 'text') Object.assign(state, { sourceLang, targetLang });
       else state.featurePairs[feature] = { sourceLang, targetLang };
-      state.recentLanguages = [
-        ...new Set([targetLang, detectedLang ?? sourceLang, ...state.recentLanguages]),
-      ]
-        .filter(getLanguage)
-        .slice(0, MAX_RECENT_LANGUAGES);
+      prependRecentLanguages(state, [targetLang, detectedLang ?? sourceLang]);
+    },
+    addRecentLanguage(state, { payload: languageCode }) {
+      prependRecentLanguages(state, [languageCode]);
     },
     setConsent(state, { payload: { feature, isGranted } }) {
       state.consents[feature] = isGranted;
@@ -32,6 +37,12 @@ const settingsSlice = createSlice({
   },
 });
 
-export const { restoreSettings, updateSettings, setLanguagePair, setConsent, setServers } =
-  settingsSlice.actions;
+export const {
+  restoreSettings,
+  updateSettings,
+  setLanguagePair,
+  addRecentLanguage,
+  setConsent,
+  setServers,
+} = settingsSlice.actions;
 export const settingsReducer = settingsSlice.reducer;
