@@ -114,3 +114,11 @@ test.each([
   await bubble.tapBubble();
   expect(bubble.getViewModel().panel.edge).toBe(expectedEdge);
 });
+
+test('stars the item that Save has just stored for a screen with one block', async () => {
+  const bubble = await openList({ screen: { screenTexts: [FRENCH_TEXTS[1]] } });
+  await bubble.pressButton('Save');
+  await bubble.pressButton('Star');
+  expect(await bubble.listHistory()).toMatchObject([{ starred: true }]);
+  await bubble.tapBubble();
+});
