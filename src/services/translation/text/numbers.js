@@ -4,6 +4,8 @@ import { measureTextLength } from './measureTextLength.js';
 const LENGTH_PER_NEW_NUMBER = 25;
 const NON_ASCII_DIGITS = /[\u0660-\u0669\u06f0-\u06f9\u0966-\u1819\uff10-\uff19]/g;
 const GROUP_SEPARATORS = /(?<=\d)[ .,'’٬](?=\d{3}(?!\d))/g;
+// A half-localized integer such as 1,200.300 reads as a fraction.
+const MIXED_SEPARATORS = /\d(?:,\d{3}\.|\.\d{3},)\d{3}(?!\d)/;
 // Chinese, Japanese and Korean count in ten-thousands and number their months.
 const MYRIAD_UNIT = /\d ?[千万萬億亿兆천만억조]/;
 const NUMBERED_MONTHS = /(?<!\d)(?:1[0-2]|0?[1-9]) ?[月월]/g;
@@ -35,8 +37,9 @@ function listSignificantDigits(text) {
 
 const countValue = (values, value) => values.filter((other) => other === value).length;
 
-/** A decimal separator may be localized, or become that of a time, but may not disappear. */
+/** A decimal separator may be localized, or become that of a time, but may not come or go. */
 function hasSameFractions(source, target) {
+  if (MIXED_SEPARATORS.test(target) && !MIXED_SEPARATORS.test(source)) return false;
   const compactTarget = target.replace(GROUP_SEPARATORS, '').replace(/[,:٫]| ?h ?/g, '.');
   const fractions = source.replace(GROUP_SEPARATORS, '').match(/\d[.,]\d/g) ?? [];
   return fractions.every((fraction) => compactTarget.includes(fraction.replace(',', '.')));

@@ -8,8 +8,8 @@ const ALWAYS_MASKED_KINDS = ['verbatim', 'symbol'];
 const PLACEHOLDER_LETTERS = ['X', 'Z', 'Q', 'K', 'W', 'Y'];
 // Too large for an hour or a day of the month, which a model would reformat.
 const FIRST_NUMBER_PLACEHOLDER = 65;
-const OPENING_CHARACTER = /[\s("“«'‘[]/;
-const CLOSING_CHARACTER = /[\s)"”»'’\].,;:!?、。，！？]/;
+const OPENING_CHARACTER = /[\s("“„«'‘[]/;
+const CLOSING_CHARACTER = /[\s)"”“»'’\].,;:!?、。，！？]/;
 
 /** Merges each run of masked pieces, with only spaces between them, into one. */
 function mergeMaskedPieces(pieces, isMasked) {

@@ -31,6 +31,7 @@ test.each([
   ['切符を2枚', 'A ticket', false],
   ['two rooms', '2 chambres', true],
   ['3.400.118 Tiere', '3,400,000 animals', false],
+  ['3.400.118 Tiere', '3,400.118 animals', false],
   ['12,50 euros', '12 50 euros', false],
   ['3月14日', 'May 14', false],
   ['7 by 7', '7 sur', false],
