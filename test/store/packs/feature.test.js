@@ -38,6 +38,13 @@ test('the dev server offers a sample pack for every listed language', async () =
   expect(entries.map((entry) => entry.languageCode)).toEqual(packLanguageCodes);
 });
 
+test('a first download makes its language recent, and an update does not', async () => {
+  const { store } = await startTestApplication({ controls: { installedPacks: ['de'] } });
+  await store.dispatch(downloadPack('fr'));
+  await store.dispatch(downloadPack('de'));
+  expect(store.getState().settings.recentLanguages).toEqual(['fr']);
+});
+
 test('downloads with rising progress, translates on the device and deletes', async () => {
   const { services, store } = await startTestApplication({ serverUrl: server.url });
   const progressValues = [];
