@@ -3,14 +3,16 @@ import { sumSizes } from '../../../src/services/packs/packFormat.js';
 
 const DOCUMENT_DIRECTORY = '/documents';
 const INDEX_KEY = 'index';
-const DIRECTORY_NODE = { isDirectory: true, sizeBytes: 0, chunkKeys: [] };
+const DIRECTORY_NODE = { isDirectory: true, sizeBytes: 0, chunkCount: 0 };
 
 const getParentPath = (path) => path.slice(0, path.lastIndexOf('/'));
+const listChunkKeys = ({ fileId, chunkCount }) =>
+  Array.from({ length: chunkCount }, (_, chunkIndex) => `${fileId}/${chunkIndex}`);
 
 /**
  * The file-system adapter over `database`, which has idb-keyval's `get`, `setMany` and `delMany`.
- * A file is a list of chunks, so appending and renaming copy no data. `appendBytes`, `readChunks`
- * and `getUsedBytes` serve the fakes of the native code that works on files.
+ * A file is a list of chunks, so appending and renaming copy no data. `appendBytes` and
+ * `getUsedBytes` serve the fakes of the native code that works on files.
  */
 export function createFakeFileSystem(database) {
   const indexPromise = database
@@ -26,7 +28,9 @@ export function createFakeFileSystem(database) {
   }
 
   async function* readChunks(path) {
-    for (const key of getNode(await indexPromise, path).chunkKeys) yield await database.get(key);
+    for (const key of listChunkKeys(getNode(await indexPromise, path))) {
+      yield await database.get(key);
+    }
   }
 
   async function readBytes(path) {
@@ -42,7 +46,6 @@ export function createFakeFileSystem(database) {
   return {
     documentDirectory: DOCUMENT_DIRECTORY,
     cacheDirectory: '/cache',
-    readChunks,
     readBytes,
     readText: async (path) => new TextDecoder().decode(await readBytes(path)),
 
@@ -67,15 +70,15 @@ export function createFakeFileSystem(database) {
     async appendBytes(path, bytes) {
       const index = await indexPromise;
       getNode(index, getParentPath(path));
-      const { sizeBytes = 0, chunkKeys = [] } = index.get(path) ?? {};
-      const key = crypto.randomUUID();
+      const { fileId = crypto.randomUUID(), sizeBytes = 0, chunkCount = 0 } = index.get(path) ?? {};
       index.set(path, {
         isDirectory: false,
         sizeBytes: sizeBytes + bytes.length,
-        chunkKeys: [...chunkKeys, key],
+        fileId,
+        chunkCount: chunkCount + 1,
       });
       // IndexedDB would store the whole buffer behind a view.
-      await saveIndex(index, [[key, new Uint8Array(bytes)]]);
+      await saveIndex(index, [[`${fileId}/${chunkCount}`, new Uint8Array(bytes)]]);
     },
 
     async moveDirectory(sourcePath, targetPath) {
@@ -95,7 +98,7 @@ export function createFakeFileSystem(database) {
       if (tree.length === 0) return;
       for (const [path] of tree) index.delete(path);
       await saveIndex(index);
-      await database.delMany(tree.flatMap(([, node]) => node.chunkKeys));
+      await database.delMany(tree.flatMap(([, node]) => listChunkKeys(node)));
     },
 
     async computeMd5(path) {

@@ -1,20 +1,23 @@
 import { Unzip, UnzipInflate, unzipSync } from 'fflate';
 
+const CHUNK_BYTES = 2_000_000;
+
+function readCentralDirectory(zipBytes) {
+  const entries = [];
+  unzipSync(zipBytes, {
+    filter({ name, originalSize }) {
+      entries.push({ path: name, sizeBytes: originalSize });
+      return false;
+    },
+  });
+  return entries;
+}
+
 /** The zip adapter on fflate. It inflates chunk by chunk, so the page stays responsive. */
 export function createFakeZipReader(fileSystem) {
-  async function listEntries(zipPath) {
-    const entries = [];
-    unzipSync(await fileSystem.readBytes(zipPath), {
-      filter({ name, originalSize }) {
-        entries.push({ path: name, sizeBytes: originalSize });
-        return false;
-      },
-    });
-    return entries;
-  }
-
   async function extractEntries(zipPath, outputDirectory) {
-    const entries = await listEntries(zipPath);
+    const zipBytes = await fileSystem.readBytes(zipPath);
+    const entries = readCentralDirectory(zipBytes);
     const pendingWrites = [];
     const unzipper = new Unzip((file) => {
       let remainingBytes = entries.find(({ path }) => path === file.name).sizeBytes;
@@ -28,15 +31,17 @@ export function createFakeZipReader(fileSystem) {
     });
     unzipper.register(UnzipInflate);
 
-    async function pushChunk(chunk, isFinal) {
-      unzipper.push(chunk, isFinal);
+    for (let offset = 0; offset < zipBytes.length; offset += CHUNK_BYTES) {
+      const endOffset = offset + CHUNK_BYTES;
+      unzipper.push(zipBytes.subarray(offset, endOffset), endOffset >= zipBytes.length);
       for (const { path, bytes } of pendingWrites.splice(0)) {
         await fileSystem.appendBytes(path, bytes);
       }
     }
-    for await (const chunk of fileSystem.readChunks(zipPath)) await pushChunk(chunk, false);
-    await pushChunk(new Uint8Array(0), true);
   }
 
-  return { listEntries, extractEntries };
+  return {
+    listEntries: async (zipPath) => readCentralDirectory(await fileSystem.readBytes(zipPath)),
+    extractEntries,
+  };
 }

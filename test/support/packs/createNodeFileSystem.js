@@ -21,7 +21,6 @@ export function createNodeFileSystem(documentDirectory) {
     documentDirectory,
     readText: async (path) => fs.readFileSync(path, 'utf8'),
     readBytes: async (path) => new Uint8Array(fs.readFileSync(path)),
-    readChunks: (path) => [fs.readFileSync(path)],
     appendBytes: async (path, bytes) => fs.appendFileSync(path, bytes),
     createDirectory: async (path) => fs.mkdirSync(path, { recursive: true }),
     moveDirectory: async (sourcePath, targetPath) => fs.renameSync(sourcePath, targetPath),
