@@ -1,6 +1,6 @@
 import { expect, test } from './support/fixtures.js';
 import { listHistory } from './support/history.js';
-import { getPackRow, openPacksScreen } from './support/packs.js';
+import { clearPacksAddress, getPackRow, openPacksScreen } from './support/packs.js';
 
 const ENGLISH_TO_GERMAN = { sourceLang: 'en', targetLang: 'de' };
 const PACK_MISSING_MESSAGE = 'Download the German pack or go online';
@@ -144,4 +144,18 @@ test('downloads queue, continue across screens and can be cancelled', async ({ p
     await phone.adjustControls((panel) => panel.getByLabel('Metered connection').uncheck());
     await expect(phone.getButton('Delete Italian')).toBeVisible();
   });
+});
+
+test('an unset packs address links to the Servers screen', async ({ page, phone, baseURL }) => {
+  await phone.launch({ settings: ENGLISH_TO_GERMAN });
+  await clearPacksAddress(page);
+  await page.getByRole('button', { name: 'Translate to:' }).click();
+  await searchLanguages(page, 'German');
+  await phone.tap('Download German');
+  await expect(page.getByText('No pack server is set')).toBeVisible();
+  await phone.tap('Server settings');
+  await page.getByRole('group', { name: /pack/i }).getByRole('textbox').fill(`${baseURL}/packs`);
+  await phone.tap('Save');
+  await openPacksScreen(page);
+  await expect(phone.getButton('Delete German')).toBeVisible();
 });

@@ -1,4 +1,10 @@
-import { getPackRow, installPack, openPacksScreen, setControls } from '../e2e/support/packs.js';
+import {
+  clearPacksAddress,
+  getPackRow,
+  installPack,
+  openPacksScreen,
+  setControls,
+} from '../e2e/support/packs.js';
 import { expect, test } from './fixtures.js';
 
 const CATALOG_URL = '**/packs/catalog.json';
@@ -57,6 +63,11 @@ test('packs: catalog states', async ({ page, phone, captureScreen }) => {
   await (await pendingRoute).fulfill({ contentType: 'text/html', body: '<h1>Hotel Wi-Fi</h1>' });
   await expect(phone.getButton('Retry')).toBeVisible();
   await captureScreen('packs-catalog-error');
+
+  await clearPacksAddress(page);
+  await phone.tap('Download Italian');
+  await expect(getPackRow(page, 'Italian')).toContainText('No pack server is set');
+  await captureScreen('packs-no-server');
 });
 
 test('packs: error card and picker', async ({ page, phone, captureScreen }) => {

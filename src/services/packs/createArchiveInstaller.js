@@ -4,6 +4,16 @@ import { assertPackSize, isSafeFileName, sumSizes } from './packFormat.js';
 import { runWithFreeSpace } from './runWithFreeSpace.js';
 
 const MAX_ENTRY_COUNT = 100;
+const TRIAL_TEXT = 'Hello';
+
+async function runTrial(model) {
+  try {
+    const [{ tokenIds }] = await model.generate([model.encode(TRIAL_TEXT)], { maxSteps: 2 });
+    model.decode(tokenIds);
+  } finally {
+    await model.release();
+  }
+}
 
 function rethrowZipError(error) {
   if (isStorageError(error)) throw error;
@@ -42,17 +52,16 @@ export function createArchiveInstaller({ fileSystem, zipReader, modelLoaders, st
   }
 
   /** A model that the runtime rejects would leave the pack working in one direction only. */
-  async function assertModelsLoad({ directoryPath, manifest }, signal) {
+  async function assertModelsRun({ directoryPath, manifest }, signal) {
     for (const [name, { format, files, options }] of Object.entries(manifest.directions)) {
       throwIfAborted(signal);
       const filePaths = Object.fromEntries(
         Object.keys(files).map((role) => [role, `${directoryPath}/${files[role].path}`]),
       );
       try {
-        const model = await modelLoaders[format]({ filePaths, options });
-        await model.release();
+        await runTrial(await modelLoaders[format]({ filePaths, options }));
       } catch (error) {
-        throw new AppError('modelFailed', `Cannot load direction=${name}: ${String(error)}`);
+        throw new AppError('modelFailed', `Cannot run direction=${name}: ${String(error)}`);
       }
     }
   }
@@ -75,7 +84,7 @@ export function createArchiveInstaller({ fileSystem, zipReader, modelLoaders, st
       await fileSystem.createDirectory(stagingDirectory);
       await zipReader.extractEntries(archivePath, stagingDirectory).catch(rethrowZipError);
       const pack = await storage.readPack({ ...entry, directoryPath: stagingDirectory });
-      await assertModelsLoad(pack, signal);
+      await assertModelsRun(pack, signal);
       throwIfAborted(signal);
       await fileSystem.createDirectory(languageDirectory);
       // Only a defective copy can be there: a usable version is not downloaded again.

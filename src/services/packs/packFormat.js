@@ -62,14 +62,20 @@ export function parseCatalog(data) {
     documentName: 'catalog',
     errorCode: 'invalidResponse',
   });
-  return packs.flatMap((entry) => entrySchema.safeParse(entry).data ?? []);
+  const results = packs.map((entry) => entrySchema.safeParse(entry));
+  if (results.length > 0 && results.every((result) => !result.success)) {
+    const cause = z.prettifyError(results[0].error);
+    throw new AppError('invalidResponse', `The catalog has no valid entry: ${cause}`);
+  }
+  return results.flatMap((result) => result.data ?? []);
 }
 
 /** Throws `damaged`, or `appUpdateNeeded` for a newer manifest or a format not in `modelFormats`. */
 export function parseManifest(text, modelFormats) {
   let data;
   try {
-    data = JSON.parse(text);
+    // trim() also removes a byte-order mark, which the phone's text reader keeps.
+    data = JSON.parse(text.trim());
   } catch (error) {
     throw new AppError('damaged', `Invalid manifest: ${error.message}`);
   }

@@ -26,3 +26,11 @@ export const getPackRow = (page, name) => page.getByRole('group', { name, exact:
 export function setControls(page, patch) {
   return page.evaluate((controls) => window.tapglot.simulator.controls.setState(controls), patch);
 }
+
+/** Simulates a build without EXPO_PUBLIC_PACKS_URL. The store reads it at its next action. */
+export function clearPacksAddress(page) {
+  return page.evaluate(() => {
+    const { services } = window.tapglot;
+    services.defaultServers = { ...services.defaultServers, packsUrl: undefined };
+  });
+}

@@ -167,6 +167,23 @@ describe('a running translation', () => {
   });
 });
 
+test('a model that loads but does not run is released and not installed', async () => {
+  // The React Native binding of ONNX Runtime rejects with strings.
+  const model = {
+    encode: () => [1],
+    generate: () => Promise.reject('No kernel'),
+    release: jest.fn(),
+  };
+  jest.spyOn(device.app.adapters.modelLoaders, 'sample-table').mockResolvedValueOnce(model);
+  expect(await downloadFrench()).toMatchObject({
+    state: 'failed',
+    failure: { reason: 'modelFailed' },
+  });
+  expect(model.release).toHaveBeenCalled();
+  expect((await downloadFrench()).state).toBe('ready');
+  expect(device.listZipRequests()).toHaveLength(1);
+});
+
 test('a failed deletion rejects and leaves the pack ready', async () => {
   await downloadFrench();
   device.onFileOperation = (name) => {

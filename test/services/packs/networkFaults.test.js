@@ -83,6 +83,12 @@ describe('an interrupted transfer', () => {
       FAULTS.json({ formatVersion: 2 }),
       { reason: 'appUpdateNeeded' },
     ],
+    [
+      'no valid entry',
+      'catalog',
+      FAULTS.json({ formatVersion: 1, packs: [{ languageCode: '../fr' }] }),
+      { reason: 'invalidResponse' },
+    ],
     ['over 2 MB', 'catalog', FAULTS.json('a'.repeat(2e6)), { reason: 'responseTooLarge' }],
   ])('keeps its bytes after %s for the %s', async (_description, target, fault, failure) => {
     await interruptFrench(500);
