@@ -101,8 +101,8 @@ const styles = StyleSheet.create({
   pair: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
   content: { flex: 1 },
   viewer: { overflow: 'hidden', backgroundColor: VIEWFINDER_COLORS.surface },
-  topPane: { height: PHOTO_SHARE },
-  leftPane: { flex: 1, width: PHOTO_SHARE },
+  topPane: { height: PHOTO_SHARE.height },
+  leftPane: { flex: 1, width: PHOTO_SHARE.width },
   progress: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -12,7 +12,7 @@ import { EngineBadge } from '../common/EngineBadge.js';
 import { TextRow } from './TextRow.js';
 
 /** The share of its parent that the collapsed panel leaves to the photo. */
-export const PHOTO_SHARE = '60%';
+export const PHOTO_SHARE = { height: '60%', width: '50%' };
 
 /** A photo's text as a list, below any `notice`. It can expand over the photo. */
 export function TextPanel({ overlay, notice, isBesidePhoto, onSave }) {
@@ -20,9 +20,10 @@ export function TextPanel({ overlay, notice, isBesidePhoto, onSave }) {
   const { colors } = useTheme();
   const [isExpanded, setIsExpanded] = useState(false);
   const hasTranslation = Boolean(overlay?.engine);
-  const position = {
-    [isBesidePhoto ? 'left' : 'top']: isExpanded && hasTranslation ? 0 : PHOTO_SHARE,
-  };
+  const collapsedPosition = isBesidePhoto
+    ? { left: PHOTO_SHARE.width }
+    : { top: PHOTO_SHARE.height };
+  const position = isExpanded && hasTranslation ? null : collapsedPosition;
   return (
     <View style={[StyleSheet.absoluteFill, position, { backgroundColor: colors.background }]}>
       {hasTranslation && (

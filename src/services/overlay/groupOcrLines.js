@@ -49,7 +49,9 @@ function detectAlignment({ bounds, fontSize, lineBounds }, index) {
       : index
           .findIntersecting(inflateRect(bounds, 0, fontSize * NEIGHBOR_DISTANCE))
           .filter(
-            (neighbor) => Math.abs(neighbor.fontSize / fontSize - 1) < MAX_NEIGHBOR_SIZE_DIFFERENCE,
+            (neighbor) =>
+              !neighbor.isPrice &&
+              Math.abs(neighbor.fontSize / fontSize - 1) < MAX_NEIGHBOR_SIZE_DIFFERENCE,
           )
           .map((neighbor) => neighbor.bounds);
   const tolerance = fontSize * ALIGNMENT_TOLERANCE;

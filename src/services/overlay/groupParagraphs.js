@@ -102,13 +102,14 @@ function createParagraph(cells) {
     text: cells.map(({ text }) => text).reduce(joinLines),
     bounds: uniteBounds(cells),
     fontSize: cells.reduce((sum, { fontSize }) => sum + fontSize, 0) / cells.length,
+    isPrice: cells[0].isPrice,
     lineBounds: cells.map(({ bounds }) => bounds),
   };
 }
 
 /**
- * Returns `{ text, bounds, fontSize, lineBounds }` per paragraph, without furigana. `isRagged` says
- * that a short line does not end a paragraph, as in a speech balloon.
+ * Returns `{ text, bounds, fontSize, isPrice, lineBounds }` per paragraph, without furigana.
+ * `isRagged` says that a short line does not end a paragraph, as in a speech balloon.
  */
 export function groupParagraphs(lines, { isRagged = false } = {}) {
   const cells = lines.flatMap(splitLineIntoCells);

@@ -91,7 +91,7 @@ export const SCENES = {
   manga: {
     label: 'Manga page (Japanese)',
     texts: [
-      ...createBalloonText([['今夜は'], ['月がとても', 'つき'], ['きれいです']], 648, 146),
+      ...createBalloonText([['今夜は'], ['月がとても', 'つき'], ['きれいです']], 652, 150),
       ...createBalloonText([['あそこまで'], ['歩いて', 'ある'], ['行けますか', 'い']], 694, 552),
       ...createBalloonText([['それは'], ['無理だよ', 'むり']], 268, 526),
       ...createBalloonText([['それなら'], ['飛んで', 'と'], ['行こうよ', 'い']], 208, 986),
