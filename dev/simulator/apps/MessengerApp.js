@@ -10,6 +10,14 @@ const INITIAL_MESSAGES = [
   { text: 'Dis-moi si tu as des allergies et je les préviendrai.' },
 ];
 
+function submitOnEnter(event) {
+  if (event.key !== 'Enter' || event.shiftKey || event.nativeEvent.isComposing) return;
+  // The Tapglot keyboard handles the key first while it holds a draft.
+  if (event.defaultPrevented) return;
+  event.preventDefault();
+  event.currentTarget.form.requestSubmit();
+}
+
 export function MessengerApp() {
   const [messages, setMessages] = useSessionValue('messengerMessages', INITIAL_MESSAGES);
   const listRef = useRef(null);
@@ -38,7 +46,9 @@ export function MessengerApp() {
         ))}
       </div>
       <form className="messenger-composer" onSubmit={sendMessage}>
-        <input
+        <textarea
+          rows={1}
+          onKeyDown={submitOnEnter}
           name="message"
           aria-label="Message"
           placeholder="Message"

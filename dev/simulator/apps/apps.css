@@ -79,7 +79,15 @@
   padding: 8px 4px 10px 10px;
   color: #3b5bdb;
 }
-.messenger-composer input {
+.messenger-composer textarea {
+  flex: 1;
+  min-width: 0;
+  max-height: 66px;
+  padding: 13px 16px;
+  font: inherit;
+  line-height: 22px;
+  resize: none;
+  field-sizing: content;
   border: 0;
   border-radius: 24px;
   outline-color: #3b5bdb;

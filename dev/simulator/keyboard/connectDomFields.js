@@ -47,9 +47,7 @@ export function connectDomFields({ simulator, system, isIncognito }) {
     document.addEventListener(
       eventName,
       (event) => event.target.matches?.(FIELD_SELECTOR) && listener(event),
-      {
-        signal: abortController.signal,
-      },
+      { capture: true, signal: abortController.signal },
     );
 
   function showKeyboard() {
