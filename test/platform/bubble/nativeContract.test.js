@@ -49,6 +49,10 @@ test('the adapter calls each Kotlin function with its parameter count', async ()
   }
 });
 
+test('each Coroutine lambda has an arrow, without which its overload is ambiguous', () => {
+  expect(bubbleSource).not.toMatch(/Coroutine \{(?!.*->)/);
+});
+
 test('the adapter sends icons as glyphs and a hidden bubble as null', async () => {
   const { nativeModule, bubbleModule } = createAdapter();
   await bubbleModule.render({ icon: 'close' });
