@@ -1,7 +1,7 @@
 // Connects the native bubble to the store, with no mounted component.
 // Invariant: a capture starts only from a tap while the bubble is on.
 import { createBubbleViewModel } from '../../services/bubble/createBubbleViewModel.js';
-import { selectIsForeground } from '../device/deviceSlice.js';
+import { selectIsForeground, updateDevice } from '../device/deviceSlice.js';
 import { observeStore } from '../observeStore.js';
 import { selectReadyLanguageCodes } from '../packs/selectors.js';
 import { refreshPermissions } from '../permissions/thunks.js';
@@ -50,6 +50,8 @@ export function startBubbleController({ services, store }) {
   }
 
   function openInteraction() {
+    // React Native reports a change of night mode only to an Activity.
+    store.dispatch(updateDevice({ colorScheme: services.appearance.getColorScheme() }));
     interaction ??= createInteraction({
       services,
       store,

@@ -1,3 +1,4 @@
+import { COLOR_SCHEMES } from '../../../src/design/tokens.js';
 import { selectBubbleStatus } from '../../../src/store/bubble/bubbleSlice.js';
 import { updateSettings } from '../../../src/store/settings/settingsSlice.js';
 import {
@@ -183,4 +184,12 @@ test('a long press edits the pair without reading the screen', async () => {
   });
   expect(bubble.getViewModel().isIdle).toBe(true);
   expect(bubble.getSimulatorState().bubbleCaptureCount).toBe(0);
+});
+
+test('the panel follows a change of night mode that no event reported', async () => {
+  const bubble = await startBubble();
+  const render = jest.spyOn(bubble.services.bubbleModule, 'render');
+  jest.spyOn(bubble.services.appearance, 'getColorScheme').mockReturnValue('dark');
+  bubble.emitEvent('onLongPress');
+  expect(render.mock.lastCall[0].panel.root.backgroundColor).toBe(COLOR_SCHEMES.dark.surface);
 });
