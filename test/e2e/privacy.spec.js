@@ -8,7 +8,7 @@ import { openPhraseCategory } from './support/phrasebook.js';
 
 const PERMISSION_NAMES = ['keyboard', 'camera', 'microphone'];
 const STATIC_PATH =
-  /^\/(_expo|assets|vendor)\/|^\/(favicon\.ico|packs\/catalog\.json|api\/pack-build)$|\.bundle$/;
+  /^\/(_expo|assets|scenes|vendor)\/|^\/(favicon\.ico|packs\/catalog\.json|api\/pack-build)$|\.bundle$/;
 
 test('with On-device only, no feature sends anything, although every pack is missing and every opt-in is on', async ({
   page,
