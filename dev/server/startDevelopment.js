@@ -3,6 +3,7 @@ import { setTimeout as delay } from 'node:timers/promises';
 import getPort from 'get-port';
 import { createProxyMiddleware } from 'http-proxy-middleware';
 import open from 'open';
+import { startBackgroundPackBuild } from './backgroundPackBuild.js';
 import { spawnExpo } from './expoProcess.js';
 import { listenOnLoopback } from './listenOnLoopback.js';
 
@@ -30,6 +31,7 @@ for (const signalName of ['SIGINT', 'SIGTERM', 'SIGHUP'])
 const metroProcess = spawnExpo(['start', '--web', '--localhost', '--port', String(metroPort)]);
 metroProcess.on('exit', (exitCode) => process.exit(exitCode ?? 0));
 shutdownController.signal.addEventListener('abort', () => metroProcess.kill());
+startBackgroundPackBuild({ signal: shutdownController.signal });
 
 await metroStartup;
 console.log(`Tapglot is running at ${url} (Ctrl-C stops it)`);
