@@ -4,9 +4,18 @@ import { ExpoSpeechRecognitionModule } from 'expo-speech-recognition';
 
 /** A permission that the system grants through a prompt. */
 function createRuntimePermission(getPermission, requestPermission) {
+  let wasRefused = false;
   return {
-    getStatus: async () => (await getPermission()).status,
-    showPrompt: async () => (await requestPermission()).status,
+    // Expo also reports an expired "Only this time" grant as denied, though a prompt renews it.
+    async getStatus() {
+      const { status, canAskAgain } = await getPermission();
+      return status === 'denied' && canAskAgain && !wasRefused ? 'undetermined' : status;
+    },
+    async showPrompt() {
+      const { status } = await requestPermission();
+      wasRefused = status === 'denied';
+      return status;
+    },
     openSettings: () => Linking.openSettings(),
   };
 }
