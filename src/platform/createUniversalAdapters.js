@@ -5,6 +5,9 @@ import { getLocales } from 'expo-localization';
 import { Appearance } from 'react-native';
 import appConfig from '../../app.json' with { type: 'json' };
 
+// Android's regional preferences, as in en-GB-u-mu-celsius, would match no voice or speech model.
+const LOCALE_EXTENSIONS = /-\w-.*/;
+
 const getColorScheme = () => (Appearance.getColorScheme() === 'dark' ? 'dark' : 'light');
 
 /** Adapters whose libraries work both on phones and in browsers. */
@@ -24,7 +27,8 @@ export function createUniversalAdapters() {
     device: {
       appVersion: appConfig.expo.version,
       createId: randomUUID,
-      getLocaleTags: () => getLocales().map((locale) => locale.languageTag),
+      getLocaleTags: () =>
+        getLocales().map((locale) => locale.languageTag.replace(LOCALE_EXTENSIONS, '')),
     },
   };
 }
