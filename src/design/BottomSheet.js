@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton.js';
+import { Modal } from './Modal.js';
 import { SnackbarHost } from './Snackbar.js';
 import { Text } from './Text.js';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from './tokens.js';
-import { useReducedMotion } from './useReducedMotion.js';
 import { useTheme } from './useTheme.js';
 
 /**
@@ -16,22 +16,19 @@ export function BottomSheet({ isVisible, title, onClose, isFullHeight = false, c
   const { t } = useTranslation();
   const { colors, fillBorder } = useTheme();
   const insets = useSafeAreaInsets();
-  const isMotionReduced = useReducedMotion();
   if (!isVisible) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      animationType={isMotionReduced ? 'none' : 'fade'}
-      onRequestClose={onClose}
-    >
+    <Modal transparent label={title} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[
           styles.backdrop,
-          { backgroundColor: colors.scrim, paddingTop: insets.top + SPACING.xl },
+          {
+            backgroundColor: colors.scrim,
+            paddingTop: insets.top + SPACING.xl,
+            paddingLeft: insets.left,
+            paddingRight: insets.right,
+          },
         ]}
       >
         <Pressable

@@ -28,6 +28,8 @@ export function Text({ variant = 'body', color, languageCode, style, ...props })
   return (
     <NativeText
       lang={languageCode}
+      // React Native maps aria-live on View, but not on Text.
+      accessibilityLiveRegion={props['aria-live']}
       style={[
         TYPOGRAPHY[variant],
         { color: colors[color ?? defaultColor] },

@@ -25,7 +25,11 @@ export function OnboardingScreen(props) {
         <StepIndicator stepIndex={stepIndex} stepCount={stepCount} />
         <Button variant="text" label={t('skip')} onPress={finishOnboarding} />
       </View>
-      <ScrollView key={step.name} contentContainerStyle={styles.content}>
+      <ScrollView
+        key={step.name}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
         <OnboardingStep {...step} />
       </ScrollView>
       <View style={styles.footer}>

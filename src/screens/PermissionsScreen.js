@@ -6,6 +6,7 @@ import { ListGroup } from '../design/ListGroup.js';
 import { SectionLabel } from '../design/SectionLabel.js';
 import { SwitchRow } from '../design/SwitchRow.js';
 import { Text } from '../design/Text.js';
+import { useServices } from '../hooks/useServices.js';
 import { CONSENT_FEATURES } from '../services/privacy/getOnlineAccess.js';
 import { selectAvailablePermissionNames } from '../store/permissions/permissionsSlice.js';
 import { selectSettings } from '../store/settings/selectors.js';
@@ -15,6 +16,8 @@ export function PermissionsScreen() {
   const { t } = useTranslation('settings');
   const dispatch = useDispatch();
   const { consents, enginePref } = useSelector(selectSettings);
+  const { bubbleModule } = useServices();
+  const consentFeatures = CONSENT_FEATURES.filter((name) => name !== 'bubble' || bubbleModule);
   const permissionNames = useSelector(selectAvailablePermissionNames);
   return (
     <Screen title={t('permissions.title')}>
@@ -26,7 +29,7 @@ export function PermissionsScreen() {
       <SectionLabel>{t('consents.title')}</SectionLabel>
       <Text variant="secondary">{t(`consents.hints.${enginePref}`)}</Text>
       <ListGroup>
-        {CONSENT_FEATURES.map((feature) => (
+        {consentFeatures.map((feature) => (
           <SwitchRow
             key={feature}
             title={t(`consents.${feature}.title`)}

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../design/IconButton.js';
+import { Modal } from '../../design/Modal.js';
 import { SnackbarHost } from '../../design/Snackbar.js';
 import { Text } from '../../design/Text.js';
 import { SPACING } from '../../design/tokens.js';
-import { useReducedMotion } from '../../design/useReducedMotion.js';
 import { useTheme } from '../../design/useTheme.js';
 import { SpeakButton } from '../speech/SpeakButton.js';
 
@@ -22,17 +22,10 @@ export function FullScreenText({ translation, onClose }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const isMotionReduced = useReducedMotion();
   const [isRotated, setIsRotated] = useState(false);
   const fontSize = getFontSize(translatedText);
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={t('fullScreen')}
-      animationType={isMotionReduced ? 'none' : 'fade'}
-      onRequestClose={onClose}
-    >
+    <Modal label={t('fullScreen')} onClose={onClose}>
       <View
         style={[
           styles.fill,
@@ -40,6 +33,8 @@ export function FullScreenText({ translation, onClose }) {
             backgroundColor: colors.primaryContainer,
             paddingTop: insets.top,
             paddingBottom: insets.bottom,
+            paddingLeft: insets.left,
+            paddingRight: insets.right,
           },
         ]}
       >

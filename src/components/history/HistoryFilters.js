@@ -6,6 +6,7 @@ import { SearchField } from '../../design/SearchField.js';
 import { SPACING } from '../../design/tokens.js';
 import { useReducedMotion } from '../../design/useReducedMotion.js';
 import { useTheme } from '../../design/useTheme.js';
+import { useServices } from '../../hooks/useServices.js';
 import { ORIGIN_ICONS } from './originIcons.js';
 
 const ORIGIN_OPTIONS = [null, ...Object.keys(ORIGIN_ICONS)];
@@ -15,6 +16,8 @@ export function HistoryFilters({ filter, onChange }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
+  const { bubbleModule, keyboardModule } = useServices();
+  const isUnavailable = { bubble: !bubbleModule, keyboard: !keyboardModule };
   const updateFilter = (patch) => onChange({ ...filter, ...patch });
   const scrollRef = useRef(null);
   const chipOffsetsRef = useRef({});
@@ -48,7 +51,7 @@ export function HistoryFilters({ filter, onChange }) {
         />
         <View style={[styles.separator, { backgroundColor: colors.divider }]} />
         <View role="radiogroup" aria-label={t('history:source')} style={styles.row}>
-          {ORIGIN_OPTIONS.map((origin) => (
+          {ORIGIN_OPTIONS.filter((origin) => !isUnavailable[origin]).map((origin) => (
             <Chip
               key={origin ?? 'all'}
               role="radio"
