@@ -10,11 +10,24 @@ const TRANSFORMED_PACKAGES = [
 ];
 
 const sharedConfig = {
+  testEnvironment: '<rootDir>/test/support/NodeEnvironment.cjs',
   transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
   modulePathIgnorePatterns: ['<rootDir>/(dev/)?dist/', '<rootDir>/.cache/'],
   restoreMocks: true,
 };
 const ignoredPaths = ['/node_modules/', '<rootDir>/test/models/'];
+const IOS_TEST_PATH = '<rootDir>/test/production/ios.native.test.js';
+
+function createPhoneProject(platform, testSelection) {
+  return {
+    ...sharedConfig,
+    ...testSelection,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
+    restoreMocks: false,
+  };
+}
 
 module.exports = {
   testTimeout: 30000,
@@ -22,20 +35,16 @@ module.exports = {
     {
       ...sharedConfig,
       displayName: 'node',
-      testEnvironment: '<rootDir>/test/support/NodeEnvironment.cjs',
       transform: {
         '\\.m?js$': ['babel-jest', { caller: { name: 'metro', platform: 'android' } }],
       },
       testMatch: ['<rootDir>/test/**/*.test.js'],
       testPathIgnorePatterns: [...ignoredPaths, '\\.native\\.test\\.js$'],
     },
-    {
-      ...sharedConfig,
-      displayName: 'react-native',
-      preset: 'jest-expo',
-      restoreMocks: false,
+    createPhoneProject('android', {
       testMatch: ['<rootDir>/test/**/*.native.test.js'],
-      testPathIgnorePatterns: ignoredPaths,
-    },
+      testPathIgnorePatterns: [...ignoredPaths, IOS_TEST_PATH],
+    }),
+    createPhoneProject('ios', { testMatch: [IOS_TEST_PATH] }),
   ],
 };

@@ -1,0 +1,11 @@
+import { setImmediate as flushTasks } from 'node:timers/promises';
+
+const WAIT_TIMEOUT_MS = 20_000;
+
+export async function waitUntil(predicate) {
+  const deadline = Date.now() + WAIT_TIMEOUT_MS;
+  while (!predicate()) {
+    if (Date.now() > deadline) throw new Error(`Timed out waiting until ${predicate}`);
+    await flushTasks();
+  }
+}
