@@ -28,7 +28,7 @@ const STAGE_COUNT = 2 * DIRECTION_NAMES.length + 1;
 const MAX_TINY_HIDDEN_SIZE = 256;
 const MAX_DIRECTION_BYTES = { tiny: 26e6, base: 80e6 };
 
-export function countBytes(files) {
+function countBytes(files) {
   return Object.values(files).reduce((total, bytes) => total + bytes.length, 0);
 }
 
@@ -38,23 +38,33 @@ export function assertSizeLimit(sizeBytes, hiddenSize) {
   throw new Error(`sizeBytes=${sizeBytes} exceeds ${limitBytes} for hiddenSize=${hiddenSize}`);
 }
 
+/** Returns the manifest's `direction` for a compiled model, and its files' `contentsByPath`. */
+export function describeModelFiles(directionName, { contents, options }) {
+  const files = {};
+  const contentsByPath = {};
+  for (const [role, bytes] of Object.entries(contents)) {
+    files[role] = {
+      path: FILE_STEMS[directionName] + FILE_SUFFIXES[role],
+      sizeBytes: bytes.length,
+    };
+    contentsByPath[files[role].path] = bytes;
+  }
+  return { direction: { format: ONNX_MODEL_FORMAT, files, options }, contentsByPath };
+}
+
 /** Zips `compiledModels` by direction name and adds the pack to the catalog. Resolves its entry. */
-export async function writePack(packsDirectory, source, compiledModels) {
+async function writePack(packsDirectory, source, compiledModels) {
   const { languageCode, isDevelopment } = source;
   const zipFiles = {};
   const directions = {};
   const contentHash = createHash('sha256');
   for (const name of DIRECTION_NAMES) {
-    const { contents, options } = compiledModels[name];
+    const { direction, contentsByPath } = describeModelFiles(name, compiledModels[name]);
     const { model: sourceModel, license, credit } = source.directions[name];
-    const files = {};
-    for (const [role, bytes] of Object.entries(contents)) {
-      files[role] = { path: FILE_STEMS[name] + FILE_SUFFIXES[role], sizeBytes: bytes.length };
-      zipFiles[files[role].path] = bytes;
-      contentHash.update(bytes);
-    }
-    directions[name] = { format: ONNX_MODEL_FORMAT, files, options, sourceModel, license, credit };
+    directions[name] = { ...direction, sourceModel, license, credit };
+    Object.assign(zipFiles, contentsByPath);
   }
+  for (const bytes of Object.values(zipFiles)) contentHash.update(bytes);
 
   // Equal contents give an equal version and, with a fixed mtime, a byte-identical zip.
   const digest = contentHash.update(JSON.stringify(directions)).digest('hex').slice(0, 12);
