@@ -1,4 +1,4 @@
-import onnxRuntime from 'onnxruntime-node';
+import * as onnxRuntime from 'onnxruntime-node';
 import { createOnnxModelLoader } from '../../src/services/translation/model/createOnnxModelLoader.js';
 import { compileTokenizer } from './compileTokenizer.js';
 import { compileGraph } from './graph/compileGraph.js';

@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import onnxRuntime from 'onnxruntime-node';
+import * as onnxRuntime from 'onnxruntime-node';
 import {
   createOnnxModelLoader,
   ONNX_MODEL_FORMAT,
