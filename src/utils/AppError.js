@@ -11,15 +11,11 @@ export class AppError extends Error {
   }
 }
 
-export function createAbortError() {
-  return new AppError('aborted', 'The operation was aborted by its signal');
-}
-
 export function isAbortError(error) {
   return error?.code === 'aborted';
 }
 
 /** React Native's AbortSignal has no throwIfAborted method. */
 export function throwIfAborted(signal) {
-  if (signal?.aborted) throw createAbortError();
+  if (signal?.aborted) throw new AppError('aborted', 'The operation was aborted by its signal');
 }

@@ -1,10 +1,4 @@
+import { limitAsync } from 'es-toolkit/promise';
+
 /** Returns `enqueueTask(task)`, which resolves the result of `task` once earlier tasks have settled. */
-export function createSerialQueue() {
-  let lastTask = Promise.resolve();
-  return function enqueueTask(task) {
-    const result = lastTask.then(() => task());
-    // The queue retains no result, since results can hold user text.
-    lastTask = Promise.allSettled([result]).then(() => {});
-    return result;
-  };
-}
+export const createSerialQueue = () => limitAsync((task) => task(), 1);

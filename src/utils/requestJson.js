@@ -1,7 +1,7 @@
 import { AppError, throwIfAborted } from './AppError.js';
 
 export const ONLINE_TIMEOUT_MS = 15000;
-export const MAX_RESPONSE_BYTES = 2_000_000;
+const MAX_RESPONSE_BYTES = 2_000_000;
 
 function assertResponseSize(sizeBytes) {
   if (sizeBytes > MAX_RESPONSE_BYTES) {

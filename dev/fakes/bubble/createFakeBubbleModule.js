@@ -1,4 +1,5 @@
 import { observeStore } from '../../../src/store/observeStore.js';
+import { createModuleEmitter } from '../createModuleEmitter.js';
 
 /**
  * The counterpart of BubbleModule.kt, with the same rule: each tap authorizes one capture. The view
@@ -9,14 +10,14 @@ import { observeStore } from '../../../src/store/observeStore.js';
  */
 export function createFakeBubbleModule({ simulator, screen }) {
   const { controls, session } = simulator;
-  const listeners = new Set();
+  const emitter = createModuleEmitter();
   let isCaptureAuthorized = false;
   let screenshot = null;
   session.setState({ bubbleViewModel: null, bubbleCaptureCount: 0, hasBubbleCapture: false });
 
   function emitEvent(eventName, payload) {
     if (eventName === 'onTap') isCaptureAuthorized = true;
-    for (const entry of listeners) if (entry.eventName === eventName) entry.listener(payload);
+    emitter.emit(eventName, payload);
     isCaptureAuthorized = false;
   }
 
@@ -54,11 +55,7 @@ export function createFakeBubbleModule({ simulator, screen }) {
 
   return {
     emitEvent,
-    addListener(eventName, listener) {
-      const entry = { eventName, listener };
-      listeners.add(entry);
-      return { remove: () => listeners.delete(entry) };
-    },
+    addListener: emitter.addListener,
     getStatus: async () => readStatus(),
     openOverlaySettings: async () => simulator.openSystemSettings('overlay'),
     openAccessibilitySettings: async () => simulator.openSystemSettings('screenReading'),

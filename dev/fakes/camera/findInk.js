@@ -1,5 +1,6 @@
 // Tesseract expects a scanned page, whereas ML Kit finds text in any picture. This detector closes
 // the gap: text is the small shapes that a smooth surface, such as paper or a balloon, encloses.
+import { sumBy } from 'es-toolkit/math';
 import {
   getArea,
   getHeight,
@@ -119,7 +120,7 @@ export function findGlyphColumns(glyphs) {
     columns.widestGap > splitAtGaps(glyphs, 'top', 'bottom').widestGap;
   return columns.groups.filter((column) => {
     const bounds = uniteBounds(column);
-    const inkHeight = column.reduce((sum, glyph) => sum + getHeight(glyph.bounds), 0);
+    const inkHeight = sumBy(column, (glyph) => getHeight(glyph.bounds));
     const isDense = column.length > 1 && inkHeight > getHeight(bounds) / 2;
     return isVertical && isDense && getHeight(bounds) > getWidth(bounds) * 1.5;
   });

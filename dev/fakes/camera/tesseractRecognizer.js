@@ -1,4 +1,7 @@
 // The browser's stand-in for ML Kit: real OCR, from files that the dev server provides.
+import { maxBy } from 'es-toolkit/array';
+import { memoize } from 'es-toolkit/function';
+import { sumBy } from 'es-toolkit/math';
 import { createWorker, OEM, PSM } from 'tesseract.js';
 import {
   getHeight,
@@ -22,23 +25,16 @@ const MIN_SHORT_LINE_CONFIDENCE = 0.88;
 const CROP_MARGIN = 16;
 const MIN_DESCENT_RATIO = 0.33;
 
-const workers = new Map();
-
-function getWorker(language) {
-  if (!workers.has(language)) {
-    const baseUrl = `${window.location.origin}/vendor/tesseract`;
-    const paths = { workerPath: `${baseUrl}/worker.js`, corePath: baseUrl, langPath: baseUrl };
-    workers.set(
-      language,
-      createWorker(language, OEM.LSTM_ONLY, {
-        ...paths,
-        workerBlobURL: false,
-        cacheMethod: 'none',
-      }),
-    );
-  }
-  return workers.get(language);
-}
+const getWorker = memoize((language) => {
+  const baseUrl = `${window.location.origin}/vendor/tesseract`;
+  return createWorker(language, OEM.LSTM_ONLY, {
+    workerPath: `${baseUrl}/worker.js`,
+    corePath: baseUrl,
+    langPath: baseUrl,
+    workerBlobURL: false,
+    cacheMethod: 'none',
+  });
+});
 
 /** Tesseract's boxes are upright and its word heights unreliable, so corners follow the baseline. */
 function convertLine(line) {
@@ -112,8 +108,8 @@ async function readRows(canvas, script) {
     SCRIPT_LANGUAGES[script].map((language) => readLines(canvas, language, PSM.AUTO)),
   );
   const rateReading = (lines) =>
-    lines.reduce((sum, { text, confidence }) => sum + text.length * confidence ** 4, 0);
-  return readings.reduce((best, lines) => (rateReading(lines) > rateReading(best) ? lines : best));
+    sumBy(lines, ({ text, confidence }) => text.length * confidence ** 4);
+  return maxBy(readings, rateReading);
 }
 
 /** Resolves the OCR lines of `canvas`, in its pixels. */

@@ -1,5 +1,6 @@
 // Emits the event sequences of expo-speech-recognition's Android service in continuous mode.
 import { LANGUAGES, resolveLanguageCode } from '../../../src/data/languages.js';
+import { createModuleEmitter } from '../createModuleEmitter.js';
 import { getNextPhrase } from './spokenPhrases.js';
 
 const TICK_MS = 100;
@@ -9,15 +10,13 @@ const WORD = /[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}]{1,2}|\S+\s*
 
 /** Reads the controls `speechModels`, `microphoneInput` and `spokenPhrase`. */
 export function createFakeSpeechRecognitionModule({ controls, session }) {
-  const subscriptions = new Set();
+  const emitter = createModuleEmitter();
   let intervalId;
 
   async function emitEvent(eventName, event) {
     // Native events never arrive within the call that causes them.
     await Promise.resolve();
-    for (const subscription of [...subscriptions]) {
-      if (subscription.eventName === eventName) subscription.listener(event);
-    }
+    emitter.emit(eventName, event);
   }
 
   const emitResult = (transcript, isFinal) =>
@@ -58,15 +57,7 @@ export function createFakeSpeechRecognitionModule({ controls, session }) {
   }
 
   return {
-    addListener(eventName, listener) {
-      const subscription = {
-        eventName,
-        listener,
-        remove: () => subscriptions.delete(subscription),
-      };
-      subscriptions.add(subscription);
-      return subscription;
-    },
+    addListener: emitter.addListener,
 
     start(options) {
       const { permissions, microphoneInput, spokenPhrase } = controls.getState();

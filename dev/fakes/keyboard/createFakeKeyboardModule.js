@@ -1,3 +1,5 @@
+import { createModuleEmitter } from '../createModuleEmitter.js';
+
 /**
  * The counterpart of KeyboardModule.kt and SessionTracker.kt. What it would draw goes to the session
  * key `keyboard`: `{ definition, viewModel, field }`, where `field` is null while it is hidden.
@@ -6,20 +8,19 @@
  * `{ getTextBeforeCursor(), applyStroke({ type, text }) }`.
  */
 export function createFakeKeyboardModule({ controls, session, openDeepLink, openSystemSettings }) {
-  const listeners = {};
+  const emitter = createModuleEmitter();
   let sessionId = 0;
   let fieldKey = null;
   let hasTyped = false;
 
   const getState = () => session.getState().keyboard ?? {};
   const updateState = (patch) => session.setState({ keyboard: { ...getState(), ...patch } });
-  const emitEvent = (eventName, payload) => listeners[eventName]?.(payload);
   const isCurrentSession = (id) => id === sessionId && getState().field?.isTranslatable === true;
 
   function announceSession() {
     if (!isCurrentSession(sessionId)) return;
     const { isIncognito, isLandscape = false, colorScheme = 'light' } = getState().field;
-    emitEvent('onSessionStart', {
+    emitter.emit('onSessionStart', {
       sessionId,
       fieldKey,
       isIncognito,
@@ -31,14 +32,14 @@ export function createFakeKeyboardModule({ controls, session, openDeepLink, open
 
   function hideKeyboard() {
     updateState({ field: null });
-    emitEvent('onSessionEnd', { isFieldClosed: false });
+    emitter.emit('onSessionEnd', { isFieldClosed: false });
   }
 
   function closeField() {
     fieldKey = null;
     hasTyped = false;
     updateState({ field: null, viewModel: null });
-    emitEvent('onSessionEnd', { isFieldClosed: true });
+    emitter.emit('onSessionEnd', { isFieldClosed: true });
   }
 
   function showKeyboard(field) {
@@ -52,7 +53,7 @@ export function createFakeKeyboardModule({ controls, session, openDeepLink, open
   function pressKey({ type, text = '', isRepeat = false }) {
     const { field, viewModel } = getState();
     if (viewModel?.isComposing && type !== 'showPicker') {
-      emitEvent('onKey', { sessionId, type, text, isRepeat });
+      emitter.emit('onKey', { sessionId, type, text, isRepeat });
     } else {
       hasTyped ||= type === 'text';
       field?.editor.applyStroke({ type, text });
@@ -66,13 +67,11 @@ export function createFakeKeyboardModule({ controls, session, openDeepLink, open
       hideKeyboard,
       closeField,
       pressKey,
-      pressAction: (action) => emitEvent('onAction', { sessionId, action }),
-      reportIdle: () => emitEvent('onIdle'),
+      pressAction: (action) => emitter.emit('onAction', { sessionId, action }),
+      reportIdle: () => emitter.emit('onIdle'),
       getState,
     },
-    addListener(eventName, listener) {
-      listeners[eventName] = listener;
-    },
+    addListener: emitter.addListener,
     attach: async () => announceSession(),
     async getStatus() {
       const { permissions, isKeyboardSelected = true } = controls.getState();

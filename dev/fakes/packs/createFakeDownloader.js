@@ -1,3 +1,4 @@
+import { delay } from 'es-toolkit/promise';
 import { AppError, throwIfAborted } from '../../../src/utils/AppError.js';
 
 const THROTTLE_INTERVAL_MS = 100;
@@ -28,7 +29,7 @@ export function createFakeDownloader({ simulator: { controls }, fetch, fileSyste
       const slice = bytes.subarray(0, maxLength);
       if (downloadBytesPerSecond) {
         const delayMs = (slice.length / downloadBytesPerSecond) * 1000;
-        await new Promise((resolve) => setTimeout(resolve, delayMs));
+        await delay(delayMs);
       }
       throwIfAborted(signal);
       await fileSystem.appendBytes(path, slice);
@@ -47,22 +48,19 @@ export function createFakeDownloader({ simulator: { controls }, fetch, fileSyste
 
   async function downloadFile({ url, path, offset, signal, onProgress }) {
     const connection = new AbortController();
-    const closeConnection = () => connection.abort();
-    signal.addEventListener('abort', closeConnection);
+    const requestSignal = AbortSignal.any([signal, connection.signal]);
     try {
       throwIfAborted(signal);
       const headers = offset > 0 ? { Range: `bytes=${offset}-` } : {};
-      const response = await fetch(url, { headers, cache: 'no-store', signal: connection.signal });
+      const response = await fetch(url, { headers, cache: 'no-store', signal: requestSignal });
       const { ok, status } = response;
       if (!ok) throw new AppError('serverError', `HTTP ${status}`, { status });
       if (status !== 206) await fileSystem.deletePath(path);
       await writeBody(response, { path, offset: status === 206 ? offset : 0, signal, onProgress });
     } catch (error) {
-      closeConnection();
+      connection.abort();
       throwIfAborted(signal);
       throw error;
-    } finally {
-      signal.removeEventListener('abort', closeConnection);
     }
   }
 

@@ -1,9 +1,8 @@
+import { delay } from 'es-toolkit/promise';
 import { AppError, throwIfAborted } from '../../../src/utils/AppError.js';
 import { SAMPLE_PACK_VERSION } from '../translation/samplePack.js';
 
 const POLL_INTERVAL_MS = 1000;
-
-const waitForNextPoll = () => new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
 
 /** Copies the dev server's `packBuild` and `builtLanguageCodes` to the session while it builds. */
 export async function watchPackBuild({ session }) {
@@ -11,7 +10,7 @@ export async function watchPackBuild({ session }) {
     for (;;) {
       session.setState(await (await fetch('/api/built-packs')).json());
       if (session.getState().packBuild.state !== 'building') return;
-      await waitForNextPoll();
+      await delay(POLL_INTERVAL_MS);
     }
   } catch {
     session.setState({ packBuild: { state: 'failed', message: 'The dev server is unreachable' } });
@@ -32,7 +31,7 @@ export function createBuildAwareDownloader({ session }, downloader) {
         session.setState({ isWaitingForPackBuild: true });
         // Without progress events the wait would count as a stall.
         request.onProgress(request.offset);
-        await waitForNextPoll();
+        await delay(POLL_INTERVAL_MS);
         throwIfAborted(request.signal);
       }
     } finally {

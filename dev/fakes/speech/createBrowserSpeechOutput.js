@@ -1,3 +1,4 @@
+import { delay } from 'es-toolkit/promise';
 import { resolveLanguageCode } from '../../../src/data/languages.js';
 
 const MIN_CAPTION_DURATION_MS = 1500;
@@ -26,10 +27,7 @@ export function createBrowserSpeechOutput({ session }) {
         MIN_CAPTION_DURATION_MS,
         (utterance.text.length * CHARACTER_DURATION_MS) / utterance.rate,
       );
-      await Promise.all([
-        speakWithBrowserVoice(utterance),
-        new Promise((resolve) => setTimeout(resolve, durationMs)),
-      ]);
+      await Promise.all([speakWithBrowserVoice(utterance), delay(durationMs)]);
       if (session.getState().speechCaption === utterance) session.setState({ speechCaption: null });
     },
     stop() {

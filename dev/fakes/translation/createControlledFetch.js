@@ -1,21 +1,13 @@
-const ONLINE_CALL_PATH = /\/api\/(?:translation|dictionary)\//;
+import { delay } from 'es-toolkit/promise';
 
-function waitForDelay(delayMs, signal) {
-  return new Promise((resolve, reject) => {
-    const timerId = setTimeout(resolve, delayMs);
-    signal?.addEventListener('abort', () => {
-      clearTimeout(timerId);
-      reject(signal.reason);
-    });
-  });
-}
+const ONLINE_CALL_PATH = /\/api\/(?:translation|dictionary)\//;
 
 /** Wraps `fetch` so that the controls `onlineDelayMs` and `shouldFailOnline` affect online calls. */
 export function createControlledFetch(fetch, controls) {
   return async function fetchWithControls(url, options) {
     const { onlineDelayMs = 0, shouldFailOnline = false } = controls.getState();
     if (!ONLINE_CALL_PATH.test(url)) return fetch(url, options);
-    if (onlineDelayMs > 0) await waitForDelay(onlineDelayMs, options?.signal);
+    if (onlineDelayMs > 0) await delay(onlineDelayMs, { signal: options?.signal });
     return shouldFailOnline
       ? Response.json({ error: 'Simulated failure' }, { status: 500 })
       : fetch(url, options);

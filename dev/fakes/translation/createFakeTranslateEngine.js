@@ -1,3 +1,4 @@
+import { delay } from 'es-toolkit/promise';
 import { AUTO_LANGUAGE, PIVOT_LANGUAGE } from '../../../src/data/languages.js';
 import { createOnlineError } from '../../../src/services/translation/online/libreTranslateClient.js';
 import { throwIfAborted } from '../../../src/utils/AppError.js';
@@ -25,9 +26,7 @@ export function createFakeTranslateEngine(initialOptions) {
     calls.push({ texts, source, target });
     const { isOffline, shouldFail, delayMs } = options;
     if (isOffline) throw createOnlineError('unreachable', 'The fake engine has isOffline=true');
-    if (delayMs > 0) {
-      await new Promise((resolve) => setTimeout(resolve, Math.min(delayMs, ONLINE_TIMEOUT_MS)));
-    }
+    if (delayMs > 0) await delay(Math.min(delayMs, ONLINE_TIMEOUT_MS));
     throwIfAborted(signal);
     if (delayMs >= ONLINE_TIMEOUT_MS) {
       throw createOnlineError('timeout', `No response within timeoutMs=${ONLINE_TIMEOUT_MS}`);

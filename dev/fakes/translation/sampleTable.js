@@ -1,6 +1,7 @@
 // The lookup table behind sample packs and the fake online engine. A lookup works in any direction,
 // ignores case, accents and punctuation, tolerates OCR noise, and carries over the input's numbers
 // and placeholders. A miss returns "[fr] text".
+import { memoize } from 'es-toolkit/function';
 import { distance } from 'fastest-levenshtein';
 import { resolveLanguageCode } from '../../../src/data/languages.js';
 import {
@@ -20,8 +21,6 @@ import { SAMPLE_ROWS } from './sampleRows.js';
 const MAX_NOISE_SHARE = 0.13;
 const MISS_PREFIX = /\[([a-z]{2,3}(?:-Han[st])?)\] /i;
 
-const entriesByLanguage = new Map();
-
 function createKey(text) {
   return normalizeSearchText(removeProtectedSpans(text)).replace(/[^\p{L}\p{M}]/gu, '');
 }
@@ -36,21 +35,17 @@ function listRowSentences(row, languageCode) {
   return segmentText(normalizeText(getRowText(row, languageCode) ?? '')).sentences;
 }
 
-function getEntries(languageCode) {
-  if (!entriesByLanguage.has(languageCode)) {
-    const entries = SAMPLE_ROWS.flatMap((row) =>
-      listRowSentences(row, languageCode).map((sentence, sentenceIndex, sentences) => ({
-        key: createKey(sentence),
-        row,
-        sentence,
-        sentenceIndex,
-        isLast: sentenceIndex === sentences.length - 1,
-      })),
-    );
-    entriesByLanguage.set(languageCode, entries);
-  }
-  return entriesByLanguage.get(languageCode);
-}
+const getEntries = memoize((languageCode) =>
+  SAMPLE_ROWS.flatMap((row) =>
+    listRowSentences(row, languageCode).map((sentence, sentenceIndex, sentences) => ({
+      key: createKey(sentence),
+      row,
+      sentence,
+      sentenceIndex,
+      isLast: sentenceIndex === sentences.length - 1,
+    })),
+  ),
+);
 
 function findClosestEntry(sentence, sourceLang, targetLang) {
   const key = createKey(sentence);

@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { sumBy } from 'es-toolkit/math';
 import { zipSync } from 'fflate';
 import { createSamplePack } from '../../fakes/translation/samplePack.js';
 
@@ -12,7 +13,7 @@ export function createArchive({ manifest: { languageCode, version }, files }) {
     languageCode,
     version,
     url: `${languageCode}-${version}.zip`,
-    installedSizeBytes: zipFiles.reduce((total, [, contents]) => total + contents.length, 0),
+    installedSizeBytes: sumBy(zipFiles, ([, contents]) => contents.length),
     ...describeBytes(bytes),
   };
   return { entry, bytes };

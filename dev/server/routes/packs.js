@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { once } from 'es-toolkit/function';
 import express from 'express';
 import { DEFAULT_PACKS_DIRECTORY, listBuiltPacks } from '../../../scripts/packs/catalog.js';
 import packLanguageCodes from '../../../src/data/packLanguages.json' with { type: 'json' };
@@ -8,16 +9,15 @@ import { createSampleArchive } from '../packs/sampleArchives.js';
 
 /** Serves each language's built pack if `useBuiltPacks` and there is one, and else a sample pack. */
 export function createPacksRouter({ useBuiltPacks, packsDirectory = DEFAULT_PACKS_DIRECTORY }) {
-  let sampleArchives = null;
+  const listSampleArchives = once(() => packLanguageCodes.map((code) => createSampleArchive(code)));
   const listBuiltEntries = async () => (useBuiltPacks ? listBuiltPacks(packsDirectory) : []);
 
   async function listArchives() {
-    sampleArchives ??= packLanguageCodes.map((languageCode) => createSampleArchive(languageCode));
     const builtArchives = (await listBuiltEntries()).map((entry) => ({
       entry,
       filePath: path.join(packsDirectory, entry.url),
     }));
-    const archives = [...sampleArchives, ...builtArchives];
+    const archives = [...listSampleArchives(), ...builtArchives];
     return [...new Map(archives.map((archive) => [archive.entry.languageCode, archive])).values()];
   }
 

@@ -1,6 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { clamp } from 'es-toolkit/math';
 import { useLayoutEffect, useRef, useState } from 'react';
-import { clamp, intersectRects } from '../../../src/services/overlay/geometry.js';
+import { intersectRects } from '../../../src/services/overlay/geometry.js';
 import { useControl } from '../useSimulator.js';
 
 const DEFAULT_ANCHOR = { isOnRight: true, verticalFraction: 0.55 };

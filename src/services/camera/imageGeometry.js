@@ -1,5 +1,6 @@
 // A photo's text is rarely level. Grouping and layout work in "text space": the image turned about
 // its centre until most of its text is horizontal. The overlay is drawn turned back by `angle`.
+import { sumBy } from 'es-toolkit/math';
 import { createRect, getWidth } from '../overlay/geometry.js';
 import { isVerticalLine } from '../overlay/ocrLines.js';
 
@@ -48,7 +49,7 @@ export function measureTextAngle(lines, previousAngle = 0) {
     .filter(({ corners }) => corners)
     .map((line) => ({ angle: measureLineAngle(line), weight: line.text.length }))
     .sort((first, second) => first.angle - second.angle);
-  let remainingWeight = samples.reduce((sum, { weight }) => sum + weight, 0) / 2;
+  let remainingWeight = sumBy(samples, ({ weight }) => weight) / 2;
   const angle =
     samples.find(({ weight }) => (remainingWeight -= weight) <= 0)?.angle ?? previousAngle;
   return Math.abs(angle - previousAngle) < MIN_ANGLE_CHANGE ? previousAngle : angle;

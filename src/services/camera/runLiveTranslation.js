@@ -1,6 +1,7 @@
 // Invariants: one frame and one translator call are in flight at a time, each frame is deleted before
 // the next is taken, only text that the preview shows is translated, and nothing is reported after
 // the signal aborts.
+import { delay } from 'es-toolkit/promise';
 import { AppError, throwIfAborted } from '../../utils/AppError.js';
 import { findScriptError } from '../overlay/searchScripts.js';
 import { composeOverlay } from './composeOverlay.js';
@@ -96,6 +97,6 @@ export async function runLiveTranslation({
         );
       }
     }
-    await new Promise((resolve) => setTimeout(resolve, FRAME_DELAY_MS));
+    await delay(FRAME_DELAY_MS);
   }
 }

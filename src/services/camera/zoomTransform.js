@@ -1,6 +1,7 @@
 // A transform is `{ zoom, x, y }`: the fitted image is scaled about its centre, which then moves by
 // (x, y) from the centre of the view. `frame` is `{ viewSize, contentSize }`.
-import { clamp, getCenterX, getCenterY, getHeight, getWidth } from '../overlay/geometry.js';
+import { clamp } from 'es-toolkit/math';
+import { getCenterX, getCenterY, getHeight, getWidth } from '../overlay/geometry.js';
 
 export const FITTED_TRANSFORM = { zoom: 1, x: 0, y: 0 };
 export const MAX_ZOOM = 6;

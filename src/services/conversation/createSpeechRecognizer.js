@@ -1,4 +1,4 @@
-import { withTimeout } from '../speech/withTimeout.js';
+import { withTimeout } from 'es-toolkit/promise';
 import { startRecognitionSession } from './startRecognitionSession.js';
 
 export const SUPPORT_TIMEOUT_MS = 3000;
@@ -8,7 +8,9 @@ const NO_LOCALES = { locales: [], installedLocales: [] };
 export function createSpeechRecognizer({ speechRecognitionModule: nativeModule, device }) {
   // Some vendors' recognizers reject this query or never answer it.
   const queryLocales = () =>
-    withTimeout(nativeModule.getSupportedLocales({}), SUPPORT_TIMEOUT_MS).catch(() => NO_LOCALES);
+    withTimeout(() => nativeModule.getSupportedLocales({}), SUPPORT_TIMEOUT_MS).catch(
+      () => NO_LOCALES,
+    );
 
   return {
     /** Resolves the `support` parameter of planRecognition. */

@@ -1,5 +1,6 @@
 // The module's events carry no session ID, and a session's last events can arrive after the next
 // one has been requested. `audiostart` is the boundary: earlier results and ends are discarded.
+import { clamp } from 'es-toolkit/math';
 
 export const FINAL_RESULT_TIMEOUT_MS = 5000;
 
@@ -54,8 +55,7 @@ export function startRecognitionSession(nativeModule, { locale, isOnDevice, onPr
     audiostart() {
       hasAudioStarted = true;
     },
-    volumechange: ({ value }) =>
-      onProgress({ level: Math.min(1, Math.max(0, value / MAX_LEVEL_DB)) }),
+    volumechange: ({ value }) => onProgress({ level: clamp(value / MAX_LEVEL_DB, 0, 1) }),
     result({ results, isFinal }) {
       if (!hasAudioStarted) return;
       const transcript = results[0]?.transcript.trim();

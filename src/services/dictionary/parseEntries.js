@@ -1,4 +1,5 @@
 // The Free Dictionary API omits fields freely, so a missing or malformed one reads as empty.
+import { groupBy } from 'es-toolkit/array';
 import { z } from 'zod';
 
 const MAX_SYNONYM_COUNT = 8;
@@ -49,16 +50,12 @@ function resolveAudioUrl(audio, dictionaryUrl) {
 }
 
 function groupMeanings(meanings) {
-  const groups = new Map();
-  for (const meaning of meanings.filter(({ definitions }) => definitions.length > 0)) {
-    if (!groups.has(meaning.partOfSpeech)) groups.set(meaning.partOfSpeech, []);
-    groups.get(meaning.partOfSpeech).push(meaning);
-  }
-  return Array.from(groups, ([partOfSpeech, group]) => {
+  const definedMeanings = meanings.filter(({ definitions }) => definitions.length > 0);
+  return Object.values(groupBy(definedMeanings, (meaning) => meaning.partOfSpeech)).map((group) => {
     const definitions = group.flatMap((meaning) => meaning.definitions);
     const synonyms = new Set([...group, ...definitions].flatMap((item) => item.synonyms));
     return {
-      partOfSpeech,
+      partOfSpeech: group[0].partOfSpeech,
       definitions: definitions.map(({ definition, example }) => ({ definition, example })),
       synonyms: [...synonyms].slice(0, MAX_SYNONYM_COUNT),
     };

@@ -1,3 +1,5 @@
+import { groupBy } from 'es-toolkit/array';
+
 /** Returns the local calendar day of `time` as YYYY-MM-DD. */
 export function getDayKey(time) {
   const date = new Date(time);
@@ -17,11 +19,6 @@ export function getRelativeDay(time, currentTime) {
 
 /** Splits `translations`, sorted by time, into one `{ key, data }` section per local day. */
 export function groupByDay(translations) {
-  const sections = [];
-  for (const translation of translations) {
-    const key = getDayKey(translation.createdAt);
-    if (sections.at(-1)?.key !== key) sections.push({ key, data: [] });
-    sections.at(-1).data.push(translation);
-  }
-  return sections;
+  const groups = groupBy(translations, ({ createdAt }) => getDayKey(createdAt));
+  return Object.entries(groups).map(([key, data]) => ({ key, data }));
 }

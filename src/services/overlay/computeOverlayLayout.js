@@ -1,5 +1,6 @@
 // Invariants: a box covers its source text, stays inside the viewport, overlaps no other box, holds
 // 4.5:1 contrast, and never changes once it has been returned.
+import { clamp } from 'es-toolkit/math';
 import { isRightToLeft } from '../../data/languages.js';
 import { createLayoutSpace, INK_MARGIN } from './createLayoutSpace.js';
 import {
@@ -9,7 +10,7 @@ import {
   MIN_FONT_SIZE_SP,
   MIN_LINE_HEIGHT_RATIO,
 } from './fitFontSize.js';
-import { clamp, getHeight, getWidth, uniteRects } from './geometry.js';
+import { getHeight, getWidth, uniteRects } from './geometry.js';
 import { selectBoxColors } from './selectBoxColors.js';
 import { breakIntoLines, getMaxLineWidth, getMaxSegmentWidth, wrapText } from './wrapText.js';
 

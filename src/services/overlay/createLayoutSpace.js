@@ -1,14 +1,8 @@
 // Tracks which part of the viewport each block occupies. The regions never overlap: each starts over
 // its source text, and only grows into space that no other region holds.
+import { clamp } from 'es-toolkit/math';
 import { createSpatialIndex } from './createSpatialIndex.js';
-import {
-  clamp,
-  getArea,
-  getHeight,
-  inflateRect,
-  intersectRects,
-  subtractRect,
-} from './geometry.js';
+import { getArea, getHeight, inflateRect, intersectRects, subtractRect } from './geometry.js';
 
 const MIN_REMAINING_SHARE = 0.4;
 const CONTROL_INSET_SP = 8;

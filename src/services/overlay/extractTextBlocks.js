@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math';
 import { AppError } from '../../utils/AppError.js';
 import { applyTextBounds } from './applyTextBounds.js';
 import {
@@ -15,7 +16,7 @@ import { removeDuplicateText } from './removeDuplicateText.js';
 import { sortInReadingOrder } from './sortInReadingOrder.js';
 import { LETTER_OR_DIGIT } from './textPatterns.js';
 
-export const MAX_NODE_COUNT = 5000;
+const MAX_NODE_COUNT = 5000;
 const MIN_READABLE_SIZE_SP = 6;
 const MAX_SYSTEM_BAR_AREA_SHARE = 0.5;
 
@@ -66,7 +67,7 @@ function extractWindowBlocks(window, coveringWindows, screen) {
 
 /** Returns the text that a person can read in `capture`, as blocks in reading order. */
 export function extractTextBlocks(capture) {
-  const nodeCount = capture.windows.reduce((sum, { nodes }) => sum + nodes.length, 0);
+  const nodeCount = sumBy(capture.windows, ({ nodes }) => nodes.length);
   if (nodeCount > MAX_NODE_COUNT) {
     throw new AppError(
       'tooManyNodes',

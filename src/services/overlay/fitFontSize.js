@@ -1,4 +1,5 @@
-import { clamp, getHeight, getWidth } from './geometry.js';
+import { clamp } from 'es-toolkit/math';
+import { getHeight, getWidth } from './geometry.js';
 import { getMaxLineWidth, getMaxSegmentWidth, wrapText } from './wrapText.js';
 
 export const MIN_FONT_SIZE_SP = 11;

@@ -1,14 +1,11 @@
 // A rectangle is `{ left, top, right, bottom }`. Rectangles that only touch do not intersect.
+import { maxBy } from 'es-toolkit/array';
 
 export const getWidth = (rect) => rect.right - rect.left;
 export const getHeight = (rect) => rect.bottom - rect.top;
 export const getArea = (rect) => (rect.right - rect.left) * (rect.bottom - rect.top);
 export const getCenterX = (rect) => (rect.left + rect.right) / 2;
 export const getCenterY = (rect) => (rect.top + rect.bottom) / 2;
-
-export function clamp(value, minimum, maximum) {
-  return Math.min(Math.max(value, minimum), maximum);
-}
 
 export function createRect({ left = 0, top = 0, width, height }) {
   return { left, top, right: left + width, bottom: top + height };
@@ -64,11 +61,12 @@ export function getVerticalOverlap(first, second) {
 /** Returns the largest rectangle inside `rect` and outside `cover`, or null. */
 export function subtractRect(rect, cover) {
   if (!intersectRects(rect, cover)) return rect;
-  const remainder = [
+  const candidates = [
     { ...rect, bottom: cover.top },
     { ...rect, top: cover.bottom },
     { ...rect, right: cover.left },
     { ...rect, left: cover.right },
-  ].reduce((largest, candidate) => (getArea(candidate) > getArea(largest) ? candidate : largest));
+  ];
+  const remainder = maxBy(candidates, getArea);
   return getArea(remainder) > 0 ? remainder : null;
 }

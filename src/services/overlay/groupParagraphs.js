@@ -1,8 +1,9 @@
 // Groups horizontal OCR lines into paragraphs. Distances are in multiples of the font size.
+import { maxBy } from 'es-toolkit/array';
+import { clamp, meanBy } from 'es-toolkit/math';
 import { indexItems } from './createSpatialIndex.js';
 import { estimateTextWidth } from './estimateTextWidth.js';
 import {
-  clamp,
   getCenterX,
   getCenterY,
   getHeight,
@@ -51,10 +52,10 @@ function isFurigana(cell, index) {
 /** Marks the nearest cell before each price in its row. */
 function markPricedCells(cells, index, area) {
   for (const price of cells.filter(({ isPrice }) => isPrice)) {
-    const [nearest] = index
+    const rowCells = index
       .findIntersecting({ ...price.bounds, left: area.left })
-      .filter((cell) => !cell.isPrice && getVerticalOverlap(cell.bounds, price.bounds) > 0.5)
-      .sort((first, second) => second.bounds.right - first.bounds.right);
+      .filter((cell) => !cell.isPrice && getVerticalOverlap(cell.bounds, price.bounds) > 0.5);
+    const nearest = maxBy(rowCells, ({ bounds }) => bounds.right);
     if (nearest) nearest.hasPrice = true;
   }
 }
@@ -101,7 +102,7 @@ function createParagraph(cells) {
   return {
     text: cells.map(({ text }) => text).reduce(joinLines),
     bounds: uniteBounds(cells),
-    fontSize: cells.reduce((sum, { fontSize }) => sum + fontSize, 0) / cells.length,
+    fontSize: meanBy(cells, ({ fontSize }) => fontSize),
     isPrice: cells[0].isPrice,
     lineBounds: cells.map(({ bounds }) => bounds),
   };

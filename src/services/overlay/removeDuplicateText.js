@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math';
 import { createSpatialIndex } from './createSpatialIndex.js';
 import { getCoveredShare } from './geometry.js';
 
@@ -30,7 +31,7 @@ function findNestedDuplicates(elements) {
   }
   return new Set(
     [...repeatsByAncestor].flatMap(([ancestor, repeats]) => {
-      const repeatedLength = repeats.reduce((sum, { text }) => sum + text.length, 0);
+      const repeatedLength = sumBy(repeats, ({ text }) => text.length);
       return repeatedLength >= ancestor.text.length * MIN_REPEATED_SHARE ? [ancestor] : repeats;
     }),
   );

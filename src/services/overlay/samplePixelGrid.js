@@ -1,4 +1,4 @@
-import { clamp } from './geometry.js';
+import { clamp } from 'es-toolkit/math';
 
 const listGridShares = (count) => Array.from({ length: count }, (_, index) => index / (count - 1));
 const COLUMN_SHARES = listGridShares(12);

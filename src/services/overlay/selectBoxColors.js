@@ -1,6 +1,6 @@
 import { colord, extend } from 'colord';
 import a11yPlugin from 'colord/plugins/a11y';
-import { clamp } from './geometry.js';
+import { clamp } from 'es-toolkit/math';
 
 extend([a11yPlugin]);
 

@@ -4,7 +4,7 @@ import { isStorageError } from './packFailures.js';
 import { assertPackSize } from './packFormat.js';
 import { runWithFreeSpace } from './runWithFreeSpace.js';
 
-export const FREE_SPACE_FACTOR = 1.2;
+const FREE_SPACE_FACTOR = 1.2;
 /** Timers do not fire in the background, where the native 60 s read timeout ends a stall. */
 export const STALL_TIMEOUT_MS = 30_000;
 

@@ -3,8 +3,9 @@
 // - The operations of one language run in order, and only one download runs at a time.
 // - A job that is no longer its record's `job` has been aborted and reports no outcome.
 // - Recovery follows connection and foreground events, because timers stop in the background.
+import { memoize } from 'es-toolkit/function';
+import { createSerialQueue } from '../../utils/createSerialQueue.js';
 import { createDownloadRunner } from './createDownloadRunner.js';
-import { createKeyedQueue } from './createKeyedQueue.js';
 import { createPackCatalog, fetchCatalog } from './createPackCatalog.js';
 import { createPackRecords } from './createPackRecords.js';
 import { createPackStorage, isArchiveComplete } from './createPackStorage.js';
@@ -39,7 +40,8 @@ export function createPackManager({
     ...adapters,
     onStatusChange,
   });
-  const enqueue = createKeyedQueue();
+  const getQueue = memoize(createSerialQueue);
+  const enqueueOperation = (queueKey, operation) => getQueue(queueKey)(operation);
   let reconciliation = null;
   let isRootUnreadable = false;
 
@@ -71,7 +73,9 @@ export function createPackManager({
     if (!root) return;
     await storage.deleteObsoletePaths(root.obsoletePaths);
     const idleCodes = root.languageCodes.filter((code) => !isJobRunning(code));
-    await Promise.all(idleCodes.map((code) => enqueue(code, () => synchronizeLanguage(code))));
+    await Promise.all(
+      idleCodes.map((code) => enqueueOperation(code, () => synchronizeLanguage(code))),
+    );
   }
 
   function waitUntilReconciled() {
@@ -81,9 +85,9 @@ export function createPackManager({
     return reconciliation;
   }
 
-  async function runExclusively(key, operation) {
+  async function runExclusively(queueKey, operation) {
     await waitUntilReconciled();
-    return enqueue(key, operation);
+    return enqueueOperation(queueKey, operation);
   }
 
   function isJobRunning(languageCode) {
@@ -147,7 +151,7 @@ export function createPackManager({
     const { signal } = controller;
     const check = runExclusively(languageCode, () => checkJob(languageCode, signal));
     const run = runExclusively(DOWNLOAD_QUEUE, () =>
-      enqueue(languageCode, () => runJob(languageCode, signal)),
+      enqueueOperation(languageCode, () => runJob(languageCode, signal)),
     );
     const completion = check.then(() => (signal.aborted ? undefined : run));
     updateRecord(languageCode, {

@@ -1,18 +1,19 @@
 // Catalogs and manifests come from a server. Every value that becomes part of a path or a URL is
 // validated here.
+import { sumBy } from 'es-toolkit/math';
 import { z } from 'zod';
 import { getLanguage, PIVOT_LANGUAGE } from '../../data/languages.js';
 import { AppError } from '../../utils/AppError.js';
 
 export const PACK_FORMAT_VERSION = 1;
 export const MANIFEST_FILE_NAME = 'manifest.json';
-export const MAX_PACK_BYTES = 1_000_000_000;
+const MAX_PACK_BYTES = 1_000_000_000;
 
 const FILE_NAME = /^\w[\w.-]{0,127}$/;
 
 export const isSafeFileName = (name) => FILE_NAME.test(name);
 export const isPackLanguage = (code) => code !== PIVOT_LANGUAGE && Boolean(getLanguage(code));
-export const sumSizes = (files) => files.reduce((total, file) => total + file.sizeBytes, 0);
+export const sumSizes = (files) => sumBy(files, (file) => file.sizeBytes);
 
 const versionSchema = z.string().regex(/^[a-z0-9][a-z0-9.-]{0,63}$/);
 const entrySchema = z.object({

@@ -3,9 +3,9 @@
 //   otherwise pick its default voice, which may be a network voice.
 // - One playback is current. A new one, or stop(), ends it even if the engine never answers.
 // - No call rejects, and every wait on the engine has a timeout.
+import { withTimeout } from 'es-toolkit/promise';
 import { splitIntoChunks } from './splitIntoChunks.js';
 import { findBestVoice, getVoiceAvailability, readVoices } from './voices.js';
-import { withTimeout } from './withTimeout.js';
 
 export const START_TIMEOUT_MS = 8000;
 // An upper bound at rate 1; a digit or a Han character can take several syllables.
@@ -63,8 +63,8 @@ export function createSpeechService({
         player.play({ ...source, onStart }).then(() => true),
         cancellation,
       ]);
-      await withTimeout(Promise.race([start, end]), START_TIMEOUT_MS);
-      return await withTimeout(end, timeoutMs);
+      await withTimeout(() => Promise.race([start, end]), START_TIMEOUT_MS);
+      return await withTimeout(() => end, timeoutMs);
     } catch {
       cancelSource();
       return false;

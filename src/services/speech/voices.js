@@ -1,5 +1,6 @@
+import { maxBy } from 'es-toolkit/array';
+import { withTimeout } from 'es-toolkit/promise';
 import { resolveLanguageCode } from '../../data/languages.js';
-import { withTimeout } from './withTimeout.js';
 
 export const VOICE_LIST_TIMEOUT_MS = 4000;
 
@@ -23,7 +24,7 @@ const CANTONESE_LOCALE_TAG = /^zh-(Hant-)?(HK|MO)$/i;
  * platform has confirmed it, so a failed `listLocalVoiceIds` marks every voice as a network voice.
  */
 export async function readVoices(synthesizer) {
-  const readList = (list) => withTimeout(list, VOICE_LIST_TIMEOUT_MS).catch(() => null);
+  const readList = (list) => withTimeout(() => list, VOICE_LIST_TIMEOUT_MS).catch(() => null);
   const [engineVoices, localVoiceIds] = await Promise.all([
     readList(synthesizer.listVoices()),
     readList(synthesizer.listLocalVoiceIds()),
@@ -46,9 +47,8 @@ export function findBestVoice(voices, languageCode, deviceLocaleTags = []) {
     4 * deviceLocaleTags.includes(localeTag) +
     2 * DEFAULT_LOCALE_TAGS.includes(localeTag) +
     Boolean(isEnhanced);
-  return voices
-    .filter((voice) => voice.languageCode === languageCode)
-    .sort((first, second) => computeRank(second) - computeRank(first))[0];
+  const languageVoices = voices.filter((voice) => voice.languageCode === languageCode);
+  return maxBy(languageVoices, computeRank);
 }
 
 /**

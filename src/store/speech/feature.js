@@ -1,13 +1,7 @@
 import { createSpeechService } from '../../services/speech/createSpeechService.js';
 import { selectIsForeground } from '../device/deviceSlice.js';
 import { observeStore } from '../observeStore.js';
-import {
-  selectVoiceAccess,
-  selectVoiceAvailability,
-  setPlayback,
-  setVoices,
-  speechReducer,
-} from './speechSlice.js';
+import { selectVoiceAccess, setPlayback, setVoices, speechReducer } from './speechSlice.js';
 
 export const speechFeature = {
   reducers: { speech: speechReducer },
@@ -25,9 +19,7 @@ export const speechFeature = {
       onVoicesChange: (voices) => store.dispatch(setVoices(voices)),
       onPlaybackChange: (playback) => store.dispatch(setPlayback(playback)),
     });
-    const getVoiceAvailability = (languageCode) =>
-      selectVoiceAvailability(store.getState(), languageCode);
-    return { speech: { ...speech, getVoiceAvailability } };
+    return { speech };
   },
 
   // A process that only the keyboard or the bubble started does not bind the speech engine.

@@ -2,7 +2,10 @@ import { START_TIMEOUT_MS } from '../../../src/services/speech/createSpeechServi
 import { MAX_CHUNK_LENGTH } from '../../../src/services/speech/splitIntoChunks.js';
 import { VOICE_LIST_TIMEOUT_MS } from '../../../src/services/speech/voices.js';
 import { setConsent, updateSettings } from '../../../src/store/settings/settingsSlice.js';
-import { selectIsSpeaking } from '../../../src/store/speech/speechSlice.js';
+import {
+  selectIsSpeaking,
+  selectVoiceAvailability,
+} from '../../../src/store/speech/speechSlice.js';
 import { startTestApplication } from '../../support/startTestApplication.js';
 
 const REQUEST = { text: 'Bonjour', languageCode: 'fr' };
@@ -56,7 +59,7 @@ describe('network voices', () => {
   test('a single consent is not remembered and a stored one is', async () => {
     const { speech, store } = await startSpeech({ controls: { availableVoices: 'network' } });
     await speech.speak({ ...REQUEST, hasConsent: true });
-    expect(speech.getVoiceAvailability('fr')).toBe('consentRequired');
+    expect(selectVoiceAvailability(store.getState(), 'fr')).toBe('consentRequired');
     store.dispatch(setConsent({ feature: 'speechVoices', isGranted: true }));
     expect(await speech.speak(REQUEST)).toBe('done');
   });

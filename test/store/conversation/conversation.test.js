@@ -1,3 +1,4 @@
+import { delay } from 'es-toolkit/promise';
 import { answerConsent } from '../../../src/store/conversation/conversationSlice.js';
 import { RESUME_WINDOW_MS } from '../../../src/store/conversation/createConversationController.js';
 import { MAX_RECORDING_MS } from '../../../src/store/conversation/createRecordingController.js';
@@ -46,7 +47,7 @@ async function getLatestTranscript() {
 function delayNextTranslation(delayMs) {
   const { translateText } = services.translator;
   jest.spyOn(services.translator, 'translateText').mockImplementationOnce(async (request) => {
-    await new Promise((resolve) => setTimeout(resolve, delayMs));
+    await delay(delayMs);
     return translateText(request);
   });
 }

@@ -1,7 +1,6 @@
+import { memoize } from 'es-toolkit/function';
 import { createCanvas, loadImage } from '../canvas.js';
 import { FONT_FILES, SCENES } from './scenes.js';
-
-const renderedScenes = new Map();
 
 async function loadFont(family) {
   const fontFace = new FontFace(family, `url(/vendor/fonts/${FONT_FILES[family]})`);
@@ -29,7 +28,4 @@ async function drawScene(sceneId) {
 }
 
 /** Resolves the scene's bitmap as a shared canvas, which callers must not draw on. */
-export function renderScene(sceneId) {
-  if (!renderedScenes.has(sceneId)) renderedScenes.set(sceneId, drawScene(sceneId));
-  return renderedScenes.get(sceneId);
-}
+export const renderScene = memoize(drawScene);

@@ -1,4 +1,5 @@
 // Scores the languages of one text: by script, then as a common phrase, then with the model.
+import { sumBy } from 'es-toolkit/math';
 import { LANGUAGES, resolveLanguageCode } from '../../../data/languages.js';
 import { findCommonPhraseLanguages } from '../commonPhrases.js';
 import { CHINESE_SCRIPT_CODES, classifyChineseScript } from '../text/chineseScript.js';
@@ -42,7 +43,7 @@ function findDominantScript(text) {
   if (!hasNonLatinLetters(text)) return { script: 'Latn', sample: text };
   const runs = findScriptRuns(text);
   const countLetters = (script) =>
-    runs.reduce((sum, run) => sum + (run.script === script ? run.end - run.start : 0), 0);
+    sumBy(runs, (run) => (run.script === script ? run.end - run.start : 0));
   const minLetterCount = countLetters('Hani') * MIN_PHONETIC_SHARE;
   const hanScript =
     ['Jpan', 'Kore'].find((script) => countLetters(script) > minLetterCount) ?? 'Hani';
