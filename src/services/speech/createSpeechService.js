@@ -74,13 +74,15 @@ export function createSpeechService({
   }
 
   async function playRequest({ text, languageCode, recordingUrl, hasConsent }, signal) {
-    const { rate, isForeground } = getEnvironment();
+    const { rate, isForeground, onlineAccess } = getEnvironment();
     const createLimits = ({ length }) => ({
       signal,
       timeoutMs: START_TIMEOUT_MS + (length * MAX_CHARACTER_DURATION_MS) / rate,
     });
     const recording = { url: recordingUrl, rate };
-    if (recordingUrl && (await playSource(audioPlayer, recording, createLimits(text)))) {
+    // The address of a recording names its word.
+    const canFetchRecording = recordingUrl && onlineAccess !== 'denied';
+    if (canFetchRecording && (await playSource(audioPlayer, recording, createLimits(text)))) {
       return 'done';
     }
 

@@ -174,6 +174,16 @@ describe('playback', () => {
     expect(audioPlayer.play.mock.calls).toMatchObject([[{ url: RECORDING_REQUEST.recordingUrl }]]);
   });
 
+  test('speaks instead of fetching the recording under On-device only', async () => {
+    const { speech, audioPlayer, listUtterances } = await startSpeech({
+      settings: { enginePref: 'deviceOnly' },
+    });
+    jest.spyOn(audioPlayer, 'play');
+    expect(await speech.speak(RECORDING_REQUEST)).toBe('done');
+    expect(audioPlayer.play).not.toHaveBeenCalled();
+    expect(listUtterances()).toMatchObject([REQUEST]);
+  });
+
   test.each([
     ['fails', createRejectedPromise],
     ['never loads', createPendingPromise],
