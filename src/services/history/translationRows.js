@@ -61,7 +61,10 @@ export function updateStarred(connection, { id, starred }) {
   ]);
 }
 
-/** Inserts `translation` unless it duplicates the last item. Resolves the stored Translation. */
+/**
+ * Resolves the stored Translation. A duplicate of the last item updates that item instead, because
+ * the same source can have a more complete translation after a retry or a download.
+ */
 export async function insertTranslation(connection, translation) {
   const row = convertToRow(translation);
   const lastRow = await connection.getFirstAsync(
@@ -71,6 +74,11 @@ export async function insertTranslation(connection, translation) {
     await insertRow(connection, 'translations', row);
     return convertFromRow(row);
   }
-  if (row.starred) await updateStarred(connection, { id: lastRow.id, starred: true });
-  return convertFromRow({ ...lastRow, starred: row.starred || lastRow.starred });
+  const { translatedText, engine, searchText } = row;
+  const starred = row.starred || lastRow.starred;
+  await connection.runAsync(
+    'UPDATE translations SET translatedText = ?, engine = ?, searchText = ?, starred = ? WHERE id = ?',
+    [translatedText, engine, searchText, starred, lastRow.id],
+  );
+  return convertFromRow({ ...lastRow, translatedText, engine, starred });
 }

@@ -42,6 +42,19 @@ describe('duplicate rule', () => {
     expect(await history.countTranslations()).toBe(expectedCount);
   });
 
+  test('a duplicate replaces the translation of the stored item and keeps its star', async () => {
+    const firstItem = await saveItem({
+      translatedText: 'parcial',
+      engine: 'online',
+      starred: true,
+    });
+    const expectedItem = { ...firstItem, translatedText: 'completa', engine: 'device' };
+    expect(await saveItem({ translatedText: 'completa', engine: 'device' })).toEqual(expectedItem);
+    const { translations } = await history.listTranslations({ filter: { query: 'completa' } });
+    expect(translations).toEqual([expectedItem]);
+    expect(await history.countTranslations({ query: 'parcial' })).toBe(0);
+  });
+
   test('compares with the last item only', async () => {
     await Promise.all(['one', 'two', 'one'].map((sourceText) => saveItem({ sourceText })));
     expect(await listSourceTexts()).toEqual(['one', 'two', 'one']);
