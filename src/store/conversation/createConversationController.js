@@ -31,6 +31,20 @@ export function createConversationController({ services, store }) {
       : { sourceLang: langB, targetLang: langA };
   }
 
+  /**
+   * A default pair follows Translate's and each new pack, and a change of pair clears the
+   * transcript, which holds the only copy of an unsaved turn.
+   */
+  function pinPairIfUnsaved() {
+    if (!selectHasUnsavedTurn(getState())) return;
+    dispatch(setLanguagePair({ feature: 'conversation', ...getDirection('A') }));
+  }
+
+  function failTurn(patch) {
+    dispatch(updateTurn(patch));
+    pinPairIfUnsaved();
+  }
+
   async function speakText({ text, languageCode }) {
     if (!isScreenActive || selectRecording(getState())) return;
     const hasConsent = getState().conversation.consentAnswers.speechVoices === true;
@@ -40,14 +54,13 @@ export function createConversationController({ services, store }) {
     }
   }
 
-  async function saveTurn(turn, turnConversation) {
-    const status = await services.history
+  function saveTurn(turn, turnConversation) {
+    return services.history
       .saveTurn({ conversation: turnConversation, speaker: turn.speaker, translation: turn })
       .then(
-        () => 'saved',
-        () => 'saveFailed',
+        () => dispatch(updateTurn({ id: turn.id, status: 'saved' })),
+        () => failTurn({ id: turn.id, status: 'saveFailed' }),
       );
-    dispatch(updateTurn({ id: turn.id, status }));
   }
 
   async function translateTurn(turn, turnConversation) {
@@ -56,7 +69,7 @@ export function createConversationController({ services, store }) {
       .translateText({ text, sourceLang, targetLang, feature: 'conversation' })
       .catch(({ code, details }) => ({ error: { code, details } }));
     if (error) {
-      dispatch(updateTurn({ id, status: 'translationFailed', error }));
+      failTurn({ id, status: 'translationFailed', error });
       return;
     }
     dispatch(updateTurn({ id, translatedText, engine }));
@@ -134,10 +147,7 @@ export function createConversationController({ services, store }) {
       const ending = endConversation();
       isScreenActive = false;
       leftAtMs = Date.now();
-      if (selectHasUnsavedTurn(getState())) {
-        // A pair that still followed Translate's would discard the turn when that one changed.
-        dispatch(setLanguagePair({ feature: 'conversation', ...getDirection('A') }));
-      }
+      pinPairIfUnsaved();
       return ending;
     },
 

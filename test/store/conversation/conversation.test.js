@@ -3,6 +3,7 @@ import { answerConsent } from '../../../src/store/conversation/conversationSlice
 import { RESUME_WINDOW_MS } from '../../../src/store/conversation/createConversationController.js';
 import { MAX_RECORDING_MS } from '../../../src/store/conversation/createRecordingController.js';
 import { selectRecognitionPlan } from '../../../src/store/conversation/selectors.js';
+import { downloadPack } from '../../../src/store/packs/thunks.js';
 import { updateSettings } from '../../../src/store/settings/settingsSlice.js';
 import { chooseLanguagePair } from '../../../src/store/settings/thunks.js';
 import { AppError } from '../../../src/utils/AppError.js';
@@ -184,6 +185,15 @@ describe('turns', () => {
     store.dispatch(chooseLanguagePair({ feature: 'text', sourceLang: 'fr', targetLang: 'de' }));
     expect(getState().turns).toMatchObject([{ sourceText: QUESTION }]);
   });
+});
+
+test('downloading the pack of another language keeps a turn that failed to translate', async () => {
+  await openConversation({ settings: { sourceLang: 'auto', targetLang: null } });
+  await speakPhrase('A');
+  await store.dispatch(downloadPack('fr'));
+  expect(getState().turns).toMatchObject([
+    { sourceText: QUESTION, targetLang: 'es', status: 'translationFailed' },
+  ]);
 });
 
 test('a missing voice is reported and the turn is still saved', async () => {
