@@ -11,7 +11,7 @@ export const translateTypedText =
   async (dispatch, getState, { translator }) => {
     async function translateWithStoredPair() {
       const pair = selectLanguagePair(getState(), 'text');
-      const { translatedText, sourceLang, detectedLang, engine } = await translator.translateText({
+      const { translatedText, detectedLang, engine } = await translator.translateText({
         ...pair,
         text,
         feature: 'text',
@@ -22,7 +22,8 @@ export const translateTypedText =
         ...pair,
         sourceText: text,
         translatedText,
-        sourceLang,
+        // Text without words, such as a number, has no detected language and keeps Auto.
+        sourceLang: detectedLang ?? pair.sourceLang,
         detectedLang,
         engine,
         origin: 'text',
