@@ -4,16 +4,6 @@ import { assertPackSize, isSafeFileName, sumSizes } from './packFormat.js';
 import { runWithFreeSpace } from './runWithFreeSpace.js';
 
 const MAX_ENTRY_COUNT = 100;
-const TRIAL_TEXT = 'Hello';
-
-async function runTrial(model) {
-  try {
-    const [{ tokenIds }] = await model.generate([model.encode(TRIAL_TEXT)], { maxSteps: 2 });
-    model.decode(tokenIds);
-  } finally {
-    await model.release();
-  }
-}
 
 function rethrowZipError(error) {
   if (isStorageError(error)) throw error;
@@ -25,7 +15,7 @@ function rethrowZipError(error) {
  * the catalog `entry`, unpacks it to a staging directory and renames that to `<code>/<version>/`.
  * The caller deletes what remains: the archive, a failed staging directory, the older version.
  */
-export function createArchiveInstaller({ fileSystem, zipReader, modelLoaders, storage }) {
+export function createArchiveInstaller({ fileSystem, zipReader, storage, verifyPack }) {
   async function verifyArchive(entry) {
     const assertEqual = (field, value) => {
       if (value === entry[field]) return;
@@ -51,21 +41,6 @@ export function createArchiveInstaller({ fileSystem, zipReader, modelLoaders, st
     return sumSizes(zipEntries);
   }
 
-  /** A model that the runtime rejects would leave the pack working in one direction only. */
-  async function assertModelsRun({ directoryPath, manifest }, signal) {
-    for (const [name, { format, files, options }] of Object.entries(manifest.directions)) {
-      throwIfAborted(signal);
-      const filePaths = Object.fromEntries(
-        Object.keys(files).map((role) => [role, `${directoryPath}/${files[role].path}`]),
-      );
-      try {
-        await runTrial(await modelLoaders[format]({ filePaths, options }));
-      } catch (error) {
-        throw new AppError('modelFailed', `Cannot run direction=${name}: ${String(error)}`);
-      }
-    }
-  }
-
   return async function installArchive(entry, { signal, onPhase }) {
     const { languageCode, version } = entry;
     const archivePath = storage.getArchivePath(entry);
@@ -84,7 +59,8 @@ export function createArchiveInstaller({ fileSystem, zipReader, modelLoaders, st
       await fileSystem.createDirectory(stagingDirectory);
       await zipReader.extractEntries(archivePath, stagingDirectory).catch(rethrowZipError);
       const pack = await storage.readPack({ ...entry, directoryPath: stagingDirectory });
-      await assertModelsRun(pack, signal);
+      // A model that the runtime rejects would leave the pack working in one direction only.
+      await verifyPack(pack, signal);
       throwIfAborted(signal);
       await fileSystem.createDirectory(languageDirectory);
       // Only a defective copy can be there: a usable version is not downloaded again.

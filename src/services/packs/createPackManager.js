@@ -23,11 +23,13 @@ const DOWNLOAD_QUEUE = Symbol('downloads');
  * @param adapters `{ fetch, keyValueStorage, fileSystem, downloader, zipReader, modelLoaders }`.
  * @param getEnvironment Returns `{ packsUrl, isConnected, isMetered }`.
  * @param unloadLanguage Resolves once no model of a language is in use.
+ * @param verifyPack Takes `(pack, signal)` and rejects unless both models of the pack run.
  */
 export function createPackManager({
   adapters,
   getEnvironment,
   unloadLanguage,
+  verifyPack,
   onStatusChange,
   onCatalogChange,
   onFreeSpaceChange,
@@ -35,7 +37,7 @@ export function createPackManager({
   const { fetch, fileSystem } = adapters;
   const storage = createPackStorage(adapters);
   const catalog = createPackCatalog({ ...adapters, getEnvironment, onChange: onCatalogChange });
-  const runDownload = createDownloadRunner({ ...adapters, storage, catalog });
+  const runDownload = createDownloadRunner({ ...adapters, storage, catalog, verifyPack });
   const { getRecord, updateRecord, listRecords, restorePendingRecords } = createPackRecords({
     ...adapters,
     onStatusChange,

@@ -4,6 +4,7 @@ import { AUTO_LANGUAGE, LANGUAGES, PIVOT_LANGUAGE } from '../../data/languages.j
 import { AppError, throwIfAborted } from '../../utils/AppError.js';
 import { MIN_CONFIDENCE } from './detection/createLanguageDetector.js';
 import { findLengthError } from './findLengthError.js';
+import { createOnlineError } from './online/libreTranslateClient.js';
 import { selectEngine } from './selectEngine.js';
 import { normalizeText } from './text/normalizeText.js';
 import { hasTranslatableText } from './text/protectedSpans.js';
@@ -37,6 +38,20 @@ export function createTranslator({ engines, detector, packManager, getEnvironmen
     return selectEngine(request, { ...getEnvironment(), readyLanguageCodes });
   }
 
+  /** A setting can change while a slow server answers, so each request is checked before it is sent. */
+  function createSendGuard(request) {
+    const { translateUrl } = getEnvironment();
+    const readyLanguageCodes = listReadyLanguageCodes();
+    return function assertCanSend() {
+      const environment = getEnvironment();
+      const { error } = selectEngine(request, { ...environment, readyLanguageCodes });
+      if (error) throw error;
+      if (environment.translateUrl !== translateUrl) {
+        throw createOnlineError('serverChanged', 'translateUrl changed during the call');
+      }
+    };
+  }
+
   async function translateText({ text, signal, ...request }) {
     const lengthError = findLengthError(text);
     if (lengthError) throw lengthError;
@@ -61,9 +76,13 @@ export function createTranslator({ engines, detector, packManager, getEnvironmen
       source = { sourceLang: languageCode, detectedLang: languageCode, confidence };
     }
 
-    const { engine, error } = planTranslation({ ...request, sourceLang: source.sourceLang });
+    const resolvedRequest = { ...request, sourceLang: source.sourceLang };
+    const { engine, error } = planTranslation(resolvedRequest);
     if (error) throw error;
-    const result = await engines[engine].translate(text, source.sourceLang, targetLang, { signal });
+    const result = await engines[engine].translate(text, source.sourceLang, targetLang, {
+      signal,
+      assertCanSend: createSendGuard(resolvedRequest),
+    });
     return { ...source, translatedText: result.translatedText, engine };
   }
 
@@ -134,6 +153,7 @@ export function createTranslator({ engines, detector, packManager, getEnvironmen
         const groupTexts = indexes.map((index) => texts[index]);
         await engines[engine].translateBatch(groupTexts, sourceLang, request.targetLang, {
           signal,
+          assertCanSend: createSendGuard({ ...request, sourceLang }),
           onResults: (batch) =>
             reportResults(batch.map((result) => createResult(indexes[result.index], result))),
         });
@@ -183,6 +203,7 @@ export function createTranslator({ engines, detector, packManager, getEnvironmen
     preloadModels,
     releaseModels: () => engines.device.releaseModels(),
     unloadLanguage: (languageCode) => engines.device.releaseModels(languageCode),
+    verifyPack: (pack, signal) => engines.device.verifyPack(pack, signal),
     testServer: (server) => engines.online.testServer(server),
   };
 }

@@ -17,6 +17,7 @@ export const packsFeature = {
       adapters: services,
       getEnvironment: () => selectEnvironment(store.getState()),
       unloadLanguage: (languageCode) => services.translator.unloadLanguage(languageCode),
+      verifyPack: (pack, signal) => services.translator.verifyPack(pack, signal),
       onStatusChange: (status) => store.dispatch(setPackStatus(status)),
       onCatalogChange: (patch) => store.dispatch(updateCatalog(patch)),
       onFreeSpaceChange: (freeBytes) => store.dispatch(setFreeBytes(freeBytes)),

@@ -71,3 +71,21 @@ test('downloads with rising progress, translates on the device and deletes', asy
   expect(selectPack(store.getState(), 'fr').state).toBe('notDownloaded');
   expect(selectPackStorage(store.getState())).toEqual({ languageCount: 0, usedBytes: 0 });
 });
+
+test('installing a pack keeps at most two models in memory', async () => {
+  const { services, store } = await startTestApplication({
+    serverUrl: server.url,
+    controls: { installedPacks: ['de', 'it'] },
+  });
+  const residentCounts = [0];
+  const addResidentCount = (increment) => residentCounts.push(residentCounts.at(-1) + increment);
+  const loadModel = services.modelLoaders['sample-table'];
+  jest.spyOn(services.modelLoaders, 'sample-table').mockImplementation(async (descriptor) => {
+    addResidentCount(1);
+    return { ...(await loadModel(descriptor)), release: () => addResidentCount(-1) };
+  });
+  await services.translator.preloadModels({ sourceLang: 'de', targetLang: 'it' });
+  await store.dispatch(downloadPack('fr'));
+  expect(selectPack(store.getState(), 'fr').state).toBe('ready');
+  expect(residentCounts).toEqual([0, 1, 2, 1, 2, 1, 2, 1]);
+});

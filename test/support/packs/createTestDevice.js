@@ -109,6 +109,7 @@ export function createTestDevice(packsUrl) {
       adapters: app.adapters,
       getEnvironment: () => environment,
       unloadLanguage: (languageCode) => app.engine.releaseModels(languageCode),
+      verifyPack: (pack, signal) => app.engine.verifyPack(pack, signal),
       onStatusChange: (status) => (app.statuses[status.languageCode] = status),
       onCatalogChange: (patch) => Object.assign(app.catalog, patch),
       onFreeSpaceChange: (freeBytes) => (app.freeBytes = freeBytes),

@@ -27,6 +27,21 @@ function createResult({ sentences, separators }, translations) {
   return { translatedText: joinSegments(texts, separators) };
 }
 
+function describeModel({ languageCode, version, directoryPath, manifest }, directionName) {
+  const { format, files, options } = manifest.directions[directionName];
+  const directory = directoryPath.replace(/\/$/, '');
+  const filePaths = Object.fromEntries(
+    Object.entries(files).map(([role, { path }]) => [role, `${directory}/${path}`]),
+  );
+  const key = `${directory}/${version}/${directionName}`;
+  return { key, languageCode, format, filePaths, options };
+}
+
+async function runSmokeTest(model) {
+  const [{ tokenIds }] = await model.generate([model.encode('Hello')], { maxSteps: 2 });
+  model.decode(tokenIds);
+}
+
 /** The `TranslateEngine` that runs the models of installed packs. */
 export function createDeviceEngine({ getInstalledPack, modelLoaders }) {
   const modelCache = createModelCache({
@@ -36,26 +51,20 @@ export function createDeviceEngine({ getInstalledPack, modelLoaders }) {
     },
   });
 
-  function describeModel({ languageCode, name }) {
+  function describeInstalledModel({ languageCode, name }) {
     const pack = getInstalledPack(languageCode);
     if (!pack) {
       throw new AppError('packMissing', `No pack is installed for languageCode=${languageCode}`, {
         languageCodes: [languageCode],
       });
     }
-    const { format, files, options } = pack.manifest.directions[name];
-    const directoryPath = pack.directoryPath.replace(/\/$/, '');
-    const filePaths = Object.fromEntries(
-      Object.entries(files).map(([role, { path }]) => [role, `${directoryPath}/${path}`]),
-    );
-    const key = `${languageCode}/${pack.version}/${name}`;
-    return { key, languageCode, format, filePaths, options };
+    return describeModel(pack, name);
   }
 
   // The pack is looked up for every batch, because it can be deleted or updated during a call.
   async function runWithModel(direction, operation) {
     try {
-      await modelCache.runWithModel(() => describeModel(direction), operation);
+      await modelCache.runWithModel(() => describeInstalledModel(direction), operation);
     } catch (error) {
       if (error instanceof AppError) throw error;
       const message = `Model ${direction.languageCode}/${direction.name} failed: ${error.message}`;
@@ -121,6 +130,15 @@ export function createDeviceEngine({ getInstalledPack, modelLoaders }) {
   return {
     ...createTranslateEngine('device', translateBatch),
     releaseModels: modelCache.releaseModels,
+    /** Rejects with `modelFailed` unless both directions of the unpacked `pack` run. */
+    async verifyPack(pack, signal) {
+      for (const name of Object.keys(pack.manifest.directions)) {
+        throwIfAborted(signal);
+        await modelCache.runAndRelease(describeModel(pack, name), runSmokeTest).catch((error) => {
+          throw new AppError('modelFailed', `Cannot run direction=${name}: ${String(error)}`);
+        });
+      }
+    },
     async preloadModels(sourceLang, targetLang) {
       // Builds the script converter when the target is Chinese.
       convertChineseScript('', targetLang);

@@ -79,5 +79,15 @@ export function createModelCache({ loadModel }) {
     }
   }
 
-  return { runWithModel, releaseModels };
+  /** Like runWithModel, for files that are moved or deleted afterwards. */
+  async function runAndRelease(descriptor, operation) {
+    try {
+      return await runWithModel(() => descriptor, operation);
+    } finally {
+      const entry = entries.get(descriptor.key);
+      if (entry) await evictEntry(entry);
+    }
+  }
+
+  return { runWithModel, runAndRelease, releaseModels };
 }

@@ -55,7 +55,8 @@ export function createOnlineEngine({ fetch, getServer, timeoutMs = ONLINE_TIMEOU
     return { source: languages.get(sourceLang).code, target: languages.get(targetLang).code };
   }
 
-  async function translateBatch(texts, sourceLang, targetLang, { signal, onResults } = {}) {
+  async function translateBatch(texts, sourceLang, targetLang, options = {}) {
+    const { signal, onResults, assertCanSend } = options;
     const { translateUrl, apiKey } = getServer();
     const request = { fetch, translateUrl, signal, timeoutMs };
     // The language list and the first translation share one timeout.
@@ -66,6 +67,7 @@ export function createOnlineEngine({ fetch, getServer, timeoutMs = ONLINE_TIMEOU
     let pendingTexts = collector.uniqueTexts;
     let limits = DEFAULT_LIMITS;
     while (pendingTexts.length > 0) {
+      assertCanSend?.();
       const batch = pendingTexts.slice(0, countRequestTexts(pendingTexts, limits.maxTextCount));
       const response = await postTranslation({
         ...request,
