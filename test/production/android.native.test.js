@@ -47,6 +47,15 @@ async function expectServersLink(message) {
   await pressControl('Back');
 }
 
+/** The pack builder imports onnxruntime-node, which must not register itself with the app's runtime. */
+function createCipherPack() {
+  let pack;
+  jest.isolateModules(() => {
+    pack = require('../support/models/modelFiles.js').createCipherPack();
+  });
+  return pack;
+}
+
 function leaveAndReturn() {
   phone.setAppState('background');
   phone.setAppState('active');
@@ -224,6 +233,20 @@ describe('with a pack', () => {
     expect(ExpoSharing.shareAsync.mock.lastCall[0]).toBe(phone.storage.getUri(exportPath));
     expect(phone.storage.readText(exportPath)).toContain(`"${ONLINE_TRANSLATION}"`);
   });
+});
+
+test('updates the pack to a compiled int8 transformer and translates with it', async () => {
+  phone.server.publishPack(await createCipherPack());
+  await openTab('Translate');
+  await pressControl('Settings');
+  await pressControl('Offline packs');
+  await pressControl('Update French');
+  const { packManager } = phone.application.services;
+  await waitFor(() => expect(packManager.getInstalledPack('fr').version).toBe('cipher'));
+  await pressControl('Back');
+  await pressControl('Back');
+  await pressControl('Translate');
+  await findText('Ml qbt yvxrf gur tneqra.');
 });
 
 test('has opened every screen', async () => {

@@ -32,6 +32,8 @@ async function findViews(name, queryViews) {
     if (matches.length === 0) throw new Error(`No view has name=${name}`);
     return matches;
   }).catch(({ message }) => {
+    // The later steps of the session cannot succeed, so they need not wait.
+    configure({ asyncUtilTimeout: 1000 });
     const texts = screen.queryAllByText(/\w/).map(({ children }) => children.join(''));
     throw new Error(`${message}. Visible texts: ${texts.join(' | ')}`);
   });

@@ -1,7 +1,6 @@
 import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import { zipSync } from 'fflate';
-import manifest from '../../fixtures/pack/1.0/manifest.json' with { type: 'json' };
 
 export const SERVER_URL = 'https://server.invalid';
 export const ONLINE_TRANSLATION = 'Mon chien adore le jardin d’été.';
@@ -9,17 +8,20 @@ export const DEFINITION = 'A plot of land where plants grow.';
 
 const PACK_DIRECTORY = 'test/fixtures/pack/1.0';
 
-function createPackRoutes() {
-  const fileEntries = fs
-    .readdirSync(PACK_DIRECTORY)
-    .map((name) => [name, fs.readFileSync(`${PACK_DIRECTORY}/${name}`)]);
-  const zipBytes = zipSync(Object.fromEntries(fileEntries));
+function readFixtureFiles() {
+  const readEntry = (name) => [name, fs.readFileSync(`${PACK_DIRECTORY}/${name}`)];
+  return Object.fromEntries(fs.readdirSync(PACK_DIRECTORY).map(readEntry));
+}
+
+function createPackRoutes(files) {
+  const manifest = JSON.parse(files['manifest.json']);
+  const zipBytes = zipSync(files);
   const entry = {
     languageCode: manifest.languageCode,
     version: manifest.version,
     url: 'fr.zip',
     sizeBytes: zipBytes.length,
-    installedSizeBytes: fileEntries.reduce((total, [, bytes]) => total + bytes.length, 0),
+    installedSizeBytes: Object.values(files).reduce((total, bytes) => total + bytes.length, 0),
     md5: createHash('md5').update(zipBytes).digest('hex'),
   };
   return { '/catalog.json': { formatVersion: 1, packs: [entry] }, '/fr.zip': zipBytes };
@@ -29,7 +31,7 @@ function createPackRoutes() {
 export function createServer() {
   const requestUrls = [];
   const routes = {
-    ...createPackRoutes(),
+    ...createPackRoutes(readFixtureFiles()),
     '/languages': [{ code: 'en' }, { code: 'fr' }],
     '/translate': { translatedText: [ONLINE_TRANSLATION] },
     '/en/garden': [
@@ -48,5 +50,6 @@ export function createServer() {
     return { status: data ? 200 : 404, body };
   }
 
-  return { requestUrls, handleRequest };
+  const publishPack = ({ files }) => Object.assign(routes, createPackRoutes(files));
+  return { requestUrls, handleRequest, publishPack };
 }
