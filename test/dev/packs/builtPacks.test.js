@@ -5,7 +5,7 @@ import { addPackToCatalog } from '../../../scripts/packs/catalog.js';
 import { selectPack } from '../../../src/store/packs/selectors.js';
 import { downloadPack, refreshPackCatalog } from '../../../src/store/packs/thunks.js';
 import { createTemporaryDirectory } from '../../support/packs/createNodeFileSystem.js';
-import { waitUntil } from '../../support/packs/createTestDevice.js';
+import { waitUntil } from '../../support/waitUntil.js';
 import { createTestArchive } from '../../support/packs/testArchives.js';
 import { startLoopbackServer } from '../../support/startLoopbackServer.js';
 import { startTestApplication } from '../../support/startTestApplication.js';

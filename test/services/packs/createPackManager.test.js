@@ -1,4 +1,4 @@
-import { waitUntil } from '../../support/packs/createTestDevice.js';
+import { waitUntil } from '../../support/waitUntil.js';
 import { GREETINGS } from '../../support/packs/packInvariants.js';
 import { setUpPackTest } from '../../support/packs/setUpPackTest.js';
 import { FAULTS } from '../../support/packs/startFaultyPackServer.js';

@@ -1,6 +1,6 @@
 import { STALL_TIMEOUT_MS } from '../../../src/services/packs/createArchiveTransfer.js';
 import { ONLINE_TIMEOUT_MS } from '../../../src/utils/requestJson.js';
-import { waitUntil } from '../../support/packs/createTestDevice.js';
+import { waitUntil } from '../../support/waitUntil.js';
 import { setUpPackTest } from '../../support/packs/setUpPackTest.js';
 import { FAULTS } from '../../support/packs/startFaultyPackServer.js';
 import { createTestArchive, INVALID_ARCHIVES } from '../../support/packs/testArchives.js';

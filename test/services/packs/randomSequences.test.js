@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import fc from 'fast-check';
 import { STALL_TIMEOUT_MS } from '../../../src/services/packs/createArchiveTransfer.js';
-import { waitUntil } from '../../support/packs/createTestDevice.js';
+import { waitUntil } from '../../support/waitUntil.js';
 import { expectInvariants, GREETINGS, LANGUAGE_CODES } from '../../support/packs/packInvariants.js';
 import { setUpPackTest } from '../../support/packs/setUpPackTest.js';
 import {

@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import { waitUntil } from '../../support/packs/createTestDevice.js';
+import { waitUntil } from '../../support/waitUntil.js';
 import { expectBothDirections, expectInvariants } from '../../support/packs/packInvariants.js';
 import { setUpPackTest } from '../../support/packs/setUpPackTest.js';
 import { FAULTS } from '../../support/packs/startFaultyPackServer.js';

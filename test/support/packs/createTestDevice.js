@@ -1,5 +1,4 @@
 import fs from 'node:fs';
-import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { createFakePacksAdapters } from '../../../dev/fakes/packs/createFakePacksAdapters.js';
 import { setFreeSpace } from '../../../dev/fakes/packs/limitFreeSpace.js';
 import { createSampleModelLoader } from '../../../dev/fakes/translation/createSampleModelLoader.js';
@@ -14,7 +13,6 @@ import {
   listFiles,
 } from './createNodeFileSystem.js';
 
-const HANG_TIMEOUT_MS = 10_000;
 const FILE_OPERATIONS = [
   'appendBytes',
   'computeMd5',
@@ -24,15 +22,6 @@ const FILE_OPERATIONS = [
   'moveDirectory',
   'readText',
 ];
-
-/** Polls without timers, which the pack tests replace. */
-export async function waitUntil(isSatisfied) {
-  const deadlineMs = Date.now() + HANG_TIMEOUT_MS;
-  while (!isSatisfied()) {
-    if (Date.now() > deadlineMs) throw new Error(`Timed out waiting for ${isSatisfied}`);
-    await yieldToEventLoop();
-  }
-}
 
 /**
  * A phone with a real temporary directory, on which the pack manager and the device engine can be

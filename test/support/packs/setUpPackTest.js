@@ -1,4 +1,5 @@
-import { createTestDevice, waitUntil } from './createTestDevice.js';
+import { waitUntil } from '../waitUntil.js';
+import { createTestDevice } from './createTestDevice.js';
 import { expectInvariants, LANGUAGE_CODES } from './packInvariants.js';
 import { FAULTS, startFaultyPackServer } from './startFaultyPackServer.js';
 import { createTestArchive } from './testArchives.js';
