@@ -1,9 +1,10 @@
 import { createHash } from 'node:crypto';
 import { zipSync } from 'fflate';
 import { PIVOT_LANGUAGE } from '../../src/data/languages.js';
+import { PACK_FORMAT_VERSION } from '../../src/services/packs/packFormat.js';
 import { ONNX_MODEL_FORMAT } from '../../src/services/translation/model/createOnnxModelLoader.js';
 import { formatBytes } from '../../src/utils/formatBytes.js';
-import { addPackToCatalog, PACK_FORMAT_VERSION } from './catalog.js';
+import { addPackToCatalog } from './catalog.js';
 import { readCheckpoint } from './checkpoint/readCheckpoint.js';
 import { compileModel } from './compileModel.js';
 import { resolveLicense } from './license.js';

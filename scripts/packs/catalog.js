@@ -5,9 +5,8 @@
 import { existsSync } from 'node:fs';
 import { rm } from 'node:fs/promises';
 import path from 'node:path';
+import { PACK_FORMAT_VERSION } from '../../src/services/packs/packFormat.js';
 import { readJsonFile, writeFileAtomically } from './files.js';
-
-export const PACK_FORMAT_VERSION = 1;
 
 /** npm runs every script in the repository root. */
 export const DEFAULT_PACKS_DIRECTORY = path.resolve('dist/packs');

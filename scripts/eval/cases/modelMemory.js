@@ -5,10 +5,7 @@ import { SCREEN_VARIANTS } from '../screen/screenVariants.js';
 
 const SCREEN_COUNT = Number(process.env.SCREEN_COUNT || 40);
 const SAMPLE_COUNT = 5;
-const PAIRS = [
-  { sourceLang: 'fr', targetLang: 'en' },
-  { sourceLang: 'en', targetLang: 'fr' },
-];
+const PIVOTED_PAIR = { sourceLang: 'fr', targetLang: 'de' };
 
 export const isJitless = false;
 
@@ -26,7 +23,7 @@ export async function runCase() {
   const translateNextScreen = (index) =>
     translateScreen(
       SCREEN_VARIANTS[index % SCREEN_VARIANTS.length].slice(0, 30 - (index % 7)),
-      PAIRS[index % 2],
+      PIVOTED_PAIR,
     );
 
   const residentMegabytes = [];
@@ -41,6 +38,7 @@ export async function runCase() {
     medianMs,
     screenCount: runCount * SAMPLE_COUNT,
     residentMegabytes,
+    peakMegabytes: Math.round((process.resourceUsage().maxRSS * 1024) / 1e6) - baseline,
     megabytesAfterRelease: (await measureResidentMegabytes()) - baseline,
     weights: benchModel.weights,
   };

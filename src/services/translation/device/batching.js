@@ -24,7 +24,11 @@ export function countBatchRows(tokenCounts) {
   const excessIndex = tokenCounts.findIndex(
     (tokenCount, index) => index === MAX_BATCH_ROWS || tokenCount * (index + 1) > MAX_BATCH_TOKENS,
   );
-  return excessIndex === -1 ? tokenCounts.length : Math.max(1, excessIndex);
+  if (excessIndex === -1) return tokenCounts.length;
+  // The longest row sets a batch's step count, so the last batch should be the full one.
+  const isLastRowKnown = tokenCounts.length < MAX_BATCH_ROWS;
+  const lastBatchRows = isLastRowKnown ? Math.floor(MAX_BATCH_TOKENS / tokenCounts.at(-1)) : 0;
+  return Math.max(1, Math.min(excessIndex, tokenCounts.length - lastBatchRows));
 }
 
 /** The decoding steps allowed for a source of `tokenCount` tokens. Longer output is a loop. */

@@ -49,6 +49,8 @@ export function createOnnxModelLoader({
       graphOptimizationLevel: 'basic',
       // Patterns are cached per input shape, and shapes change at every decoder step.
       enableMemPattern: false,
+      // An arena would keep each resident model's peak working memory.
+      enableCpuMemArena: false,
       logSeverityLevel: 3,
     });
 
