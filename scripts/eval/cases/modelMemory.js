@@ -5,7 +5,7 @@ import { SCREEN_VARIANTS } from '../screen/screenVariants.js';
 
 const SCREEN_COUNT = Number(process.env.SCREEN_COUNT || 40);
 const SAMPLE_COUNT = 5;
-const PIVOTED_PAIR = { sourceLang: 'fr', targetLang: 'de' };
+const PAIRS = ['fr', 'de'].map((sourceLang) => ({ sourceLang, targetLang: 'en' }));
 
 export const isJitless = false;
 
@@ -23,7 +23,7 @@ export async function runCase() {
   const translateNextScreen = (index) =>
     translateScreen(
       SCREEN_VARIANTS[index % SCREEN_VARIANTS.length].slice(0, 30 - (index % 7)),
-      PIVOTED_PAIR,
+      PAIRS[index % 2],
     );
 
   const residentMegabytes = [];
