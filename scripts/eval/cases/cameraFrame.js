@@ -1,10 +1,9 @@
 // One live frame of a tilted 40-block menu, from the recognizer's lines to the overlay's view model.
-// The thumbnail, which the phone decodes in JavaScript for some frames, is timed separately.
+// `medianMs` is the slowest kind of frame, which also decodes a JPEG thumbnail and samples colours.
+import { memoize } from 'es-toolkit/function';
 import jpeg from 'jpeg-js';
 import { composeOverlay } from '../../../src/services/camera/composeOverlay.js';
-import { readImage } from '../../../src/services/camera/readImage.js';
-import { sampleBlockColors } from '../../../src/services/camera/sampleBlockColors.js';
-import { trackBlocks } from '../../../src/services/camera/trackBlocks.js';
+import { readLiveFrame } from '../../../src/services/camera/readLiveFrame.js';
 import { createRect } from '../../../src/services/overlay/geometry.js';
 import { measureMedianMs } from '../measure.js';
 
@@ -37,16 +36,17 @@ function createFrameLines(shift) {
   });
 }
 
-function createThumbnail(width, height) {
+/** Resizing and encoding are native on the phone. Stripes give each JPEG block many coefficients. */
+const encodeThumbnail = memoize((height) => {
+  const width = (height * IMAGE.width) / IMAGE.height;
   const data = Uint8Array.from({ length: width * height * 4 }, (_, index) =>
     (index >> 2) % 7 ? 235 : 90,
   );
-  return { data, width, height };
-}
+  return jpeg.encode({ data, width, height }, 92).data;
+});
 
 export async function runCase() {
   const frames = [createFrameLines(0), createFrameLines(9)];
-  const thumbnail = createThumbnail(96, 128);
   const resultCache = {
     targetLang: 'en',
     getResult: (text) => ({
@@ -56,17 +56,26 @@ export async function runCase() {
       engine: 'device',
     }),
   };
-  let blocks = [];
+  let reading;
   let overlay;
-  const medianMs = await measureMedianMs(async (runIndex) => {
-    const camera = { recognizeLines: async () => frames[runIndex % 2] };
-    const reading = await readImage({ camera, image: IMAGE, sourceLang: 'auto' });
-    blocks = sampleBlockColors({ ...reading, ...trackBlocks(blocks, reading.blocks) }, thumbnail);
-    overlay = await composeOverlay({ ...reading, blocks }, resultCache, 1);
-  });
-  const { data: jpegBytes } = jpeg.encode(thumbnail, 92);
-  const thumbnailDecodeMs = await measureMedianMs(() =>
-    jpeg.decode(jpegBytes, { useTArray: true }),
-  );
-  return { boxCount: overlay.boxes.length, medianMs, thumbnailDecodeMs };
+  const measureFrames = (frameIndex) =>
+    measureMedianMs(async (runIndex) => {
+      const camera = {
+        recognizeLines: async () => frames[runIndex % 2],
+        readThumbnail: async (_image, maxSize) =>
+          jpeg.decode(encodeThumbnail(maxSize), { useTArray: true }),
+      };
+      reading = await readLiveFrame({
+        camera,
+        image: IMAGE,
+        frameIndex,
+        previousReading: reading,
+        sourceLang: 'auto',
+        viewSize: IMAGE,
+      });
+      overlay = await composeOverlay(reading, resultCache, 1);
+    });
+  const medianMs = await measureFrames(0);
+  const withoutThumbnailMs = await measureFrames(1);
+  return { boxCount: overlay.boxes.length, medianMs, withoutThumbnailMs };
 }

@@ -5,17 +5,11 @@ import { delay } from 'es-toolkit/promise';
 import { AppError, throwIfAborted } from '../../utils/AppError.js';
 import { findScriptError } from '../overlay/searchScripts.js';
 import { composeOverlay } from './composeOverlay.js';
-import { getPreviewScale, getVisibleRegion } from './imageGeometry.js';
-import { readImage } from './readImage.js';
-import { sampleBlockColors } from './sampleBlockColors.js';
-import { trackBlocks } from './trackBlocks.js';
+import { getPreviewScale } from './imageGeometry.js';
+import { readLiveFrame } from './readLiveFrame.js';
 
 const FRAME_DELAY_MS = 200;
 const MAX_CONSECUTIVE_FAILURE_COUNT = 4;
-const THUMBNAIL_SIZE = 128;
-
-// Colours are sampled again at this interval, because the exposure adapts.
-const COLOR_FRAME_INTERVAL = 4;
 
 // Print in a preview is often below the layout's minimum size. Small boxes read better than cut ones.
 const MIN_FONT_RATIO = 0.65;
@@ -39,27 +33,6 @@ export async function runLiveTranslation({
   let reading = null;
   let isTranslating = false;
 
-  async function readFrame(image, frameIndex) {
-    throwIfAborted(signal);
-    const newReading = await readImage({
-      camera,
-      image,
-      sourceLang,
-      signal,
-      region: getVisibleRegion(image, viewSize),
-      previousAngle: reading?.angle,
-      preferredScript: reading?.script,
-      isScriptLocked: reading?.isSameScene,
-    });
-    const tracked = { ...newReading, ...trackBlocks(reading?.blocks ?? [], newReading.blocks) };
-    const needsColors = tracked.blocks.some(
-      ({ pixels }) => !pixels || frameIndex % COLOR_FRAME_INTERVAL === 0,
-    );
-    if (!needsColors) return tracked;
-    const thumbnail = await camera.readThumbnail(image, THUMBNAIL_SIZE);
-    return { ...tracked, blocks: sampleBlockColors(tracked, thumbnail) };
-  }
-
   async function reportOverlay() {
     const fontScale = MIN_FONT_RATIO / getPreviewScale(reading.imageSize, viewSize);
     const overlay = await composeOverlay(reading, resultCache, fontScale);
@@ -82,7 +55,15 @@ export async function runLiveTranslation({
   for (let frameIndex = 0; !signal.aborted; frameIndex += 1) {
     try {
       const image = await captureFrame();
-      reading = await readFrame(image, frameIndex).finally(() => camera.deleteImage(image));
+      reading = await readLiveFrame({
+        camera,
+        image,
+        frameIndex,
+        previousReading: reading,
+        sourceLang,
+        viewSize,
+        signal,
+      }).finally(() => camera.deleteImage(image));
       throwIfAborted(signal);
       if (!isTranslating) startTranslation();
       await reportOverlay();

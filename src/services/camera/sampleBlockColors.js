@@ -1,18 +1,18 @@
+import { mapValues } from 'es-toolkit/object';
 import { inflateRect, scaleRect } from '../overlay/geometry.js';
 import { samplePixelGrid } from '../overlay/samplePixelGrid.js';
 import { straightenRect } from './imageGeometry.js';
 
-// Ink blurs into the paper in a thumbnail, so the samples reach this many font sizes beyond it.
+// Ink blurs into the paper in a thumbnail, so the samples reach this many font sizes beyond it,
+// and at least one thumbnail pixel.
 const PAPER_MARGIN = 0.35;
 
 /** Returns the reading's blocks, each with the `pixels` around it in the image's `thumbnail`. */
 export function sampleBlockColors({ blocks, imageSize, angle }, thumbnail) {
+  const scale = thumbnail.width / imageSize.width;
   return blocks.map((block) => {
-    const paper = inflateRect(block.bounds, block.fontSize * PAPER_MARGIN);
-    const rect = scaleRect(
-      straightenRect(paper, imageSize, -angle),
-      thumbnail.width / imageSize.width,
-    );
-    return { ...block, pixels: samplePixelGrid(thumbnail, rect) };
+    const paper = inflateRect(block.bounds, Math.max(block.fontSize * PAPER_MARGIN, 1 / scale));
+    const rect = scaleRect(straightenRect(paper, imageSize, -angle), scale);
+    return { ...block, pixels: samplePixelGrid(thumbnail, mapValues(rect, Math.round)) };
   });
 }
