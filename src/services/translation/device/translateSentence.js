@@ -90,7 +90,7 @@ function* attemptTranslation(pieces, context, { lostPieces, varyInput } = {}) {
 function findCutIndexes(maskedText) {
   const clauseIndex = findClauseBoundary(maskedText);
   if (clauseIndex) return [clauseIndex];
-  const spanRuns = Array.from(maskedText.matchAll(/[("“«$€£¥]*\x02(?:[^\p{L}]*\x02)?[^\p{L} ]*/gu));
+  const spanRuns = Array.from(maskedText.matchAll(/[("“«]*\x02(?:[^\p{L}]*\x02)?[^\p{L} ]*/gu));
   if (spanRuns.length > 0) return spanRuns.flatMap((run) => [run.index, run.index + run[0].length]);
   const isOneWord = measureTextLength(maskedText) <= MAX_WORD_LENGTH;
   const index =

@@ -4,8 +4,14 @@ import { measureTextLength } from './measureTextLength.js';
 const LENGTH_PER_NEW_NUMBER = 25;
 const NON_ASCII_DIGITS = /[\u0660-\u0669\u06f0-\u06f9\u0966-\u1819\uff10-\uff19]/g;
 const GROUP_SEPARATORS = /(?<=\d)[ .,'’٬](?=\d{3}(?!\d))/g;
-// A half-localized integer such as 1,200.300 reads as a fraction.
-const MIXED_SEPARATORS = /\d(?:,\d{3}\.|\.\d{3},)\d{3}(?!\d)/;
+// Half-localized numbers: the integer 1,200.300 reads as a fraction, and 1,234,56 as an integer.
+const MIXED_SEPARATORS = /\d(?:(?:,\d{3}\.|\.\d{3},)\d{3}|([.,])\d{3}\1\d\d?)(?!\d)/;
+const CURRENCY_SIGNS = /\p{Sc}/gu;
+const CURRENCY_NAMES = {
+  $: /d[oó]ll?ar|долл?ар|usd|ドル|美元|달러/,
+  '€': /\beur(?:os?|i)?\b|[еє]вро|ユーロ|[欧歐]元|유로/,
+  '£': /pound|livre|pfund|libra|\blire|sterlin|фунт|gbp|ポンド|英[镑鎊]|파운드/,
+};
 // Chinese, Japanese and Korean count in ten-thousands and number their months.
 const MYRIAD_UNIT = /\d ?[千万萬億亿兆천만억조]/;
 const NUMBERED_MONTHS = /(?<!\d)(?:1[0-2]|0?[1-9]) ?[月월]/g;
@@ -45,9 +51,21 @@ function hasSameFractions(source, target) {
   return fractions.every((fraction) => compactTarget.includes(fraction.replace(',', '.')));
 }
 
+/** A currency sign may be spelled out, but may not vanish or become another. */
+function hasSameCurrencies(source, target) {
+  const [expectedSigns, actualSigns] = [source, target].map(
+    (text) => text.normalize('NFKC').match(CURRENCY_SIGNS) ?? [],
+  );
+  if (expectedSigns.length === 0) return true;
+  return (
+    actualSigns.every((sign) => expectedSigns.includes(sign)) &&
+    expectedSigns.every((sign) => actualSigns.includes(sign) || CURRENCY_NAMES[sign]?.test(target))
+  );
+}
+
 /**
- * True when each number of `sourceText` appears in `translation`. Separators, order and the digits'
- * script may differ.
+ * True when each number and currency of `sourceText` appears in `translation`. Separators, order
+ * and the digits' script may differ.
  */
 export function containsNumbers(translation, sourceText) {
   const asciiSource = convertToAsciiDigits(sourceText);
@@ -63,7 +81,8 @@ export function containsNumbers(translation, sourceText) {
   const [expected, actual] = [source, target].map(isRescaled ? listSignificantDigits : listNumbers);
   return (
     expected.every((value) => countValue(actual, value) >= countValue(expected, value)) &&
-    (isRescaled || hasSameFractions(source, target))
+    (isRescaled || hasSameFractions(source, target)) &&
+    hasSameCurrencies(source, target)
   );
 }
 

@@ -54,8 +54,8 @@ export function insertPlaceholders(pieces, lostPieces) {
   const parts = mergeMaskedPieces(pieces, isMasked).map((group, index, groups) => {
     const { text, kind } = group;
     if (!group.isMasked) return text;
-    // A time or an ordinal is not a quantity, and 1 would wrongly get a plural.
-    if (kind === 'number' && !/[a-z:]|^1$/i.test(text)) {
+    // A time, an ordinal or a price is not a bare quantity, and 1 would wrongly get a plural.
+    if (kind === 'number' && !/[a-z:\p{Sc}]|^1$/iu.test(text)) {
       while (visibleText.includes(nextNumber)) nextNumber += 1;
       placeholders.push({
         text,

@@ -2,7 +2,7 @@
 //   symbol    emoji, pictographs, emoticons, laughter and runs of punctuation
 //   verbatim  addresses, handles, markup, file names and formulas
 //   code      identifiers: booking codes, versions, phone numbers, dates
-//   number    a quantity, whose separators may be localized but whose digits may not change
+//   number    a quantity or price, whose separators may be localized but whose digits may not change
 // Every pattern is anchored at a token start or bounded, so matching is linear in the text length.
 import { normalizeText } from './normalizeText.js';
 
@@ -95,8 +95,8 @@ const SPAN_RULES = [
     kind: 'number',
     trigger: /[\d\u0660-\u1819\uff10-\uff19]/,
     source:
-      String.raw`\p{Nd}+(?:[.,:h]\p{Nd}+|(?: \d{3}| h \d\d)(?!\d))*` +
-      String.raw`(?: ?[ap]\.m\.|(?: ?pm|am| am(?! [A-Z\d])| ?[AP]M|h|st|nd|rd|th|er?|ème)(?![${NAME}]))?`,
+      String.raw`(?:(?:\b[A-Z]{1,2}\$|\p{Sc}) ?)?\p{Nd}+(?:[.,:h]\p{Nd}+|(?: \d{3}| h \d\d)(?!\d))*` +
+      String.raw`(?: ?[ap]\.m\.|(?: ?pm|am| am(?! [A-Z\d])| ?[AP]M|h|st|nd|rd|th|er?|ème)(?![${NAME}])| ?\p{Sc}(?!\d))?`,
   },
 ].map(({ source, ...rule }) => ({ ...rule, pattern: new RegExp(source, 'gu') }));
 
@@ -134,7 +134,7 @@ export function removeProtectedSpans(text) {
 const CURRENCIES = 'USD|EUR|GBP|CHF|JPY|CNY|CAD|AUD|INR|KRW|BRL|MXN|RON|PLN|SEK';
 const QUANTITY = new RegExp(
   String.raw`\x02 ?(?:km\/h|[kcm]?[mgl]|[kKMGT][Bo]?|h|min|s|°[CF]|kr|zł|${CURRENCIES})(?![${NAME}])` +
-    String.raw`|\b(?:${CURRENCIES}|[A-Z]{1,2}\$|x) ?(?=\x02)`,
+    String.raw`|\b(?:${CURRENCIES}|x) ?(?=\x02)`,
   'g',
 );
 

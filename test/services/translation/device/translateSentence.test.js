@@ -56,6 +56,12 @@ test.each([
     '2 voix sur 9,000,017',
   ],
   [
+    'masks a price whose currency changed',
+    'Pay £12.50',
+    { 'Pay £12.50': 'Payez 12,50 €', 'Pay Z1': 'Payez Z1' },
+    'Payez £12.50',
+  ],
+  [
     'masks a code that changed',
     'Use AB-0042',
     { 'Use AB-0042': 'Utilisez AB 0042', 'Use Z1': 'Utilisez Z1' },

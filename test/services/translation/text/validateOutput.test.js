@@ -36,6 +36,13 @@ test.each([
   ['3月14日', 'May 14', false],
   ['7 by 7', '7 sur', false],
   ['room 7', 'chambre 7 7', false],
+  ['1 234,56', '1,234,56', false],
+  ['12 €', '€12', true],
+  ['$5 million', '5 millions de dollars', true],
+  ['￥500', '¥500', true],
+  ['12 €', '$12', false],
+  ['12 €', '12 dollars', false],
+  ['₹300', '300', false],
 ])('the numbers of %j and %j agree: %s', (source, translation, isExpected) => {
   expect(containsNumbers(translation, source) && !hasSurplusNumbers(translation, source)).toBe(
     isExpected,
