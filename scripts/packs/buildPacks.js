@@ -8,7 +8,7 @@ async function buildLanguage(languageCode, { allowsDevelopmentPacks, ...options 
   } catch (error) {
     const developmentSource = allowsDevelopmentPacks && getDevelopmentSource(languageCode);
     if (!developmentSource || !isModelUnavailable(error)) throw error;
-    const message = `${error.message}. Building a T5 development pack instead.`;
+    const message = `${error.message}. Trying a T5 development pack instead.`;
     options.onProgress?.({ languageCode, progress: 0, message });
     return buildPack(developmentSource, options).catch((developmentError) => {
       throw isModelUnavailable(developmentError) ? error : developmentError;

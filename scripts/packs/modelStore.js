@@ -87,6 +87,8 @@ export function createHubModelStore({
       try {
         await transferFile(url, path.join(modelDirectory, fileName), onFileProgress);
       } catch (error) {
+        // A concurrent build can have completed the same file.
+        if (hasFile(fileName)) return;
         if (error instanceof AppError) throw error;
         const reason = error.cause?.code ?? error.message;
         throw new AppError('downloadFailed', `Cannot download ${url}: ${reason}`);
