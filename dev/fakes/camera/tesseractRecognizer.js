@@ -10,7 +10,8 @@ import {
   uniteBounds,
 } from '../../../src/services/overlay/geometry.js';
 import { copyToCanvas, createCanvas, readImageData } from './canvas.js';
-import { findInk, findGlyphColumns } from './findInk.js';
+import { findGlyphColumns } from './findGlyphColumns.js';
+import { findInk } from './findInk.js';
 
 // The best of a script's readings is used. Latin has one per set of accents.
 const SCRIPT_LANGUAGES = {

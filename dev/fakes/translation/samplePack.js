@@ -1,4 +1,5 @@
 import { PIVOT_LANGUAGE } from '../../../src/data/languages.js';
+import { MANIFEST_FILE_NAME, PACK_FORMAT_VERSION } from '../../../src/services/packs/packFormat.js';
 
 export const SAMPLE_PACK_VERSION = 'sample-1';
 
@@ -25,6 +26,6 @@ export function createSamplePack(languageCode, { version = SAMPLE_PACK_VERSION }
     toEnglish: addDirection('to-english.table.json', languageCode, PIVOT_LANGUAGE),
     fromEnglish: addDirection('from-english.table.json', PIVOT_LANGUAGE, languageCode),
   };
-  const manifest = { formatVersion: 1, languageCode, version, directions };
-  return { manifest, files: { 'manifest.json': JSON.stringify(manifest), ...files } };
+  const manifest = { formatVersion: PACK_FORMAT_VERSION, languageCode, version, directions };
+  return { manifest, files: { [MANIFEST_FILE_NAME]: JSON.stringify(manifest), ...files } };
 }

@@ -3,16 +3,19 @@ import { inflateRect, scaleRect } from '../overlay/geometry.js';
 import { samplePixelGrid } from '../overlay/samplePixelGrid.js';
 import { straightenRect } from './imageGeometry.js';
 
-// Ink blurs into the paper in a thumbnail, so the samples reach this many font sizes beyond it,
-// and at least one thumbnail pixel.
-const PAPER_MARGIN = 0.35;
+// Text blurs into its background in a thumbnail, so the samples reach this many font sizes beyond
+// it, and at least one thumbnail pixel.
+const BACKGROUND_MARGIN = 0.35;
 
 /** Returns the reading's blocks, each with the `pixels` around it in the image's `thumbnail`. */
 export function sampleBlockColors({ blocks, imageSize, angle }, thumbnail) {
   const scale = thumbnail.width / imageSize.width;
   return blocks.map((block) => {
-    const paper = inflateRect(block.bounds, Math.max(block.fontSize * PAPER_MARGIN, 1 / scale));
-    const rect = scaleRect(straightenRect(paper, imageSize, -angle), scale);
+    const sampleBounds = inflateRect(
+      block.bounds,
+      Math.max(block.fontSize * BACKGROUND_MARGIN, 1 / scale),
+    );
+    const rect = scaleRect(straightenRect(sampleBounds, imageSize, -angle), scale);
     return { ...block, pixels: samplePixelGrid(thumbnail, mapValues(rect, Math.round)) };
   });
 }

@@ -57,7 +57,7 @@ function updateBlock(previous, block) {
 /** Returns `{ blocks, isSameScene }`. `previousBlocks` is the last frame's result. */
 export function trackBlocks(previousBlocks, newBlocks) {
   const [shiftX, shiftY] = measureShift(previousBlocks, newBlocks);
-  const unmatched = previousBlocks.map((previous) => {
+  const unmatchedBlocks = previousBlocks.map((previous) => {
     const bounds = offsetRect(previous.bounds, shiftX, shiftY);
     return { previous, bounds, x: getCenterX(bounds), y: getCenterY(bounds) };
   });
@@ -65,21 +65,21 @@ export function trackBlocks(previousBlocks, newBlocks) {
   const blocks = newBlocks.map((block) => {
     const [centerX, centerY] = [getCenterX(block.bounds), getCenterY(block.bounds)];
     const maxDrift = block.fontSize * MAX_DRIFT;
-    const matchIndex = unmatched.findIndex(
+    const matchIndex = unmatchedBlocks.findIndex(
       ({ previous, x, y }) =>
         Math.abs(y - centerY) <= maxDrift &&
         Math.abs(x - centerX) <= maxDrift &&
         isSameText(previous.text, block.text),
     );
     if (matchIndex < 0) return { ...block, lastReadText: block.text, missedFrameCount: 0 };
-    return updateBlock(unmatched.splice(matchIndex, 1)[0].previous, block);
+    return updateBlock(unmatchedBlocks.splice(matchIndex, 1)[0].previous, block);
   });
 
-  const matchCount = previousBlocks.length - unmatched.length;
+  const matchCount = previousBlocks.length - unmatchedBlocks.length;
   const isSameScene = matchCount > 0 && matchCount >= previousBlocks.length * MIN_SAME_SCENE_SHARE;
   // An empty frame is usually the autofocus at work.
   if (!isSameScene && blocks.length > 0) return { blocks, isSameScene };
-  const missedBlocks = unmatched.filter(
+  const missedBlocks = unmatchedBlocks.filter(
     ({ previous, bounds }) =>
       previous.missedFrameCount < MAX_MISSED_FRAME_COUNT &&
       !blocks.some((block) => intersectRects(block.bounds, bounds)),

@@ -24,28 +24,34 @@ const WRAP_WIDTH_MARGIN = 1.15;
 const VERTICAL_FONT_SIZE_RATIO = 0.85;
 const GROWTH_START_SHARES = { left: 0, center: 0.5, right: 1 };
 
-function applyBoldWidths(measured) {
-  return { ...measured, widths: measured.widths.map((width) => width * BOLD_WIDTH_RATIO) };
+function applyBoldWidths(measuredText) {
+  return { ...measuredText, widths: measuredText.widths.map((width) => width * BOLD_WIDTH_RATIO) };
 }
 
 function countLines(bounds, fontSize) {
   return Math.max(1, Math.floor(getHeight(bounds) / (fontSize * MIN_LINE_HEIGHT_RATIO) + 1e-4));
 }
 
-/** The width in em that `measured` needs in order to fill no more than `lineCount` lines. */
-function estimateWidth(measured, lineCount) {
-  const unwrappedWidth = getMaxLineWidth(wrapText(measured, Infinity));
+/** The width in em that `measuredText` needs in order to fill no more than `lineCount` lines. */
+function estimateWidth(measuredText, lineCount) {
+  const unwrappedWidth = getMaxLineWidth(wrapText(measuredText, Infinity));
   if (lineCount === 1) return unwrappedWidth;
-  return Math.max(getMaxSegmentWidth(measured), (unwrappedWidth / lineCount) * WRAP_WIDTH_MARGIN);
+  return Math.max(
+    getMaxSegmentWidth(measuredText),
+    (unwrappedWidth / lineCount) * WRAP_WIDTH_MARGIN,
+  );
 }
 
 /** Shrinks the font to `minSize`, then grows the region. Returns `{ bounds, fontSize }`. */
-function fitText({ blockIndex, availableWidth, measured, maxSize, padding, alignment }, context) {
+function fitText(
+  { blockIndex, availableWidth, measuredText, maxSize, padding, alignment },
+  context,
+) {
   const { space, minSize, maxWidthRatio, textExtent } = context;
   const startShare = GROWTH_START_SHARES[alignment];
   let bounds = space.getRegion(blockIndex);
   const getWidthAt = (size) =>
-    estimateWidth(measured, countLines(bounds, size)) * size + 2 * padding;
+    estimateWidth(measuredText, countLines(bounds, size)) * size + 2 * padding;
 
   if (availableWidth) {
     bounds = space.growWidth(blockIndex, Math.min(getWidthAt(maxSize), availableWidth), startShare);
@@ -53,7 +59,7 @@ function fitText({ blockIndex, availableWidth, measured, maxSize, padding, align
     const width = Math.min(getWidthAt(maxSize), getWidth(bounds) * maxWidthRatio);
     bounds = space.growWidth(blockIndex, width, startShare, textExtent);
   }
-  const fontSize = fitFontSize(measured, {
+  const fontSize = fitFontSize(measuredText, {
     width: getWidth(bounds) - 2 * padding,
     height: getHeight(bounds),
     minSize,
@@ -63,7 +69,7 @@ function fitText({ blockIndex, availableWidth, measured, maxSize, padding, align
 
   bounds = space.growWidth(blockIndex, getWidthAt(minSize), startShare);
   const { lines } = breakIntoLines(
-    measured,
+    measuredText,
     (getWidth(bounds) - 2 * padding) / minSize,
     countLines(bounds, minSize) + MAX_ADDED_LINE_COUNT,
   );
@@ -71,18 +77,18 @@ function fitText({ blockIndex, availableWidth, measured, maxSize, padding, align
   return { bounds, fontSize: minSize };
 }
 
-function createBox({ block, blockIndex, measured, sourceSize, colors }, context) {
+function createBox({ block, blockIndex, measuredText, sourceSize, colors }, context) {
   const alignment = block.alignment ?? (context.isRightToLeft ? 'right' : 'left');
   const regionWidth = getWidth(context.space.getRegion(blockIndex));
   const padding = block.source === 'ocr' ? Math.min(sourceSize * INK_MARGIN, regionWidth / 4) : 0;
   const preferredSize = sourceSize * (block.isVertical ? VERTICAL_FONT_SIZE_RATIO : 1);
   const maxSize = Math.max(preferredSize, context.minSize);
   const { bounds, fontSize } = fitText(
-    { blockIndex, availableWidth: block.availableWidth, measured, maxSize, padding, alignment },
+    { blockIndex, availableWidth: block.availableWidth, measuredText, maxSize, padding, alignment },
     context,
   );
   const { lines, isTruncated } = breakIntoLines(
-    measured,
+    measuredText,
     (getWidth(bounds) - 2 * padding) / fontSize,
     countLines(bounds, fontSize),
   );
@@ -165,14 +171,14 @@ export async function computeOverlayLayout({
   const newBoxes = newIndexes.map((blockIndex, sampleIndex) => {
     const block = blocks[blockIndex];
     const pixels = block.pixels ?? samples?.[sampleIndex];
-    const getMeasured = (text) =>
+    const getMeasuredText = (text) =>
       block.isHeading ? applyBoldWidths(measuredTexts.get(text)) : measuredTexts.get(text);
     return createBox(
       {
         block,
         blockIndex,
-        measured: getMeasured(translations[blockIndex].trim()),
-        sourceSize: block.fontSize || inferFontSize(getMeasured(block.text), block, fontScale),
+        measuredText: getMeasuredText(translations[blockIndex].trim()),
+        sourceSize: block.fontSize || inferFontSize(getMeasuredText(block.text), block, fontScale),
         colors: pixels?.length ? selectBoxColors(pixels, pixels === block.pixels) : fallbackColors,
       },
       context,

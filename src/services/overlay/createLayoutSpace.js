@@ -46,7 +46,7 @@ export function createLayoutSpace({ blocks, previousBoxes, viewport, fontScale }
   function reserveUncoveredPart({ blockIndex, bounds, area }) {
     const remainder = index
       .findIntersecting(bounds)
-      .reduce((rect, other) => rect && subtractRect(rect, other.bounds), bounds);
+      .reduce((rect, neighbor) => rect && subtractRect(rect, neighbor.bounds), bounds);
     if (remainder && getArea(remainder) >= area * MIN_REMAINING_SHARE) {
       reserveRegion(blockIndex, remainder);
     }
@@ -59,12 +59,12 @@ export function createLayoutSpace({ blocks, previousBoxes, viewport, fontScale }
     if (growth <= 0) return bounds;
     let minimum = Math.max(bounds[start] - growth, limits[start]);
     let maximum = Math.min(bounds[end] + growth, limits[end]);
-    const corridor = { ...bounds, [start]: minimum - gap, [end]: maximum + gap };
-    for (const other of index.findIntersecting(corridor)) {
-      if (other.blockIndex === blockIndex) continue;
-      if (other.bounds[start] >= bounds[end])
-        maximum = Math.min(maximum, other.bounds[start] - gap);
-      else minimum = Math.max(minimum, other.bounds[end] + gap);
+    const searchBounds = { ...bounds, [start]: minimum - gap, [end]: maximum + gap };
+    for (const neighbor of index.findIntersecting(searchBounds)) {
+      if (neighbor.blockIndex === blockIndex) continue;
+      if (neighbor.bounds[start] >= bounds[end])
+        maximum = Math.min(maximum, neighbor.bounds[start] - gap);
+      else minimum = Math.max(minimum, neighbor.bounds[end] + gap);
     }
     minimum = Math.min(minimum, bounds[start]);
     maximum = Math.max(maximum, bounds[end]);

@@ -12,25 +12,25 @@ const MAX_INFERRED_FONT_SIZE_SP = 26;
 const MAX_UNPADDED_LINE_HEIGHT_SP = 36;
 const NODE_LINE_HEIGHT_RATIO = 1.3;
 
-/** The largest font size within the limits at which `measured` fits, or null if there is none. */
-export function fitFontSize(measured, { width, height, minSize, maxSize }) {
+/** The largest font size within the limits at which `measuredText` fits, or null if there is none. */
+export function fitFontSize(measuredText, { width, height, minSize, maxSize }) {
   const canFit = (size) =>
-    wrapText(measured, width / size).length * size * MIN_LINE_HEIGHT_RATIO <= height + 1e-6;
-  let upper = Math.min(
+    wrapText(measuredText, width / size).length * size * MIN_LINE_HEIGHT_RATIO <= height + 1e-6;
+  let upperSize = Math.min(
     maxSize,
-    width / getMaxSegmentWidth(measured),
+    width / getMaxSegmentWidth(measuredText),
     height / MIN_LINE_HEIGHT_RATIO,
   );
-  if (upper < minSize) return null;
-  if (canFit(upper)) return upper;
+  if (upperSize < minSize) return null;
+  if (canFit(upperSize)) return upperSize;
   if (!canFit(minSize)) return null;
-  let lower = minSize;
+  let lowerSize = minSize;
   for (let step = 0; step < SEARCH_STEP_COUNT; step += 1) {
-    const middle = (lower + upper) / 2;
-    if (canFit(middle)) lower = middle;
-    else upper = middle;
+    const middleSize = (lowerSize + upperSize) / 2;
+    if (canFit(middleSize)) lowerSize = middleSize;
+    else upperSize = middleSize;
   }
-  return lower;
+  return lowerSize;
 }
 
 /** `bounds` hold only the text here, so the width of a single line refines the estimate. */

@@ -46,13 +46,13 @@ function isDescriptionDrawn({ node: { description, bounds }, kind }, fontScale) 
  * so they are read only in a window where they far outnumber the text nodes.
  */
 function applyFlutterDescriptions(elements, fontScale) {
-  const described = elements.filter(
+  const describedElements = elements.filter(
     (element) =>
       element.node.description && !element.text && isDescriptionDrawn(element, fontScale),
   );
   const textCount = elements.filter(({ text, kind }) => text && kind !== 'field').length;
-  if (described.length <= textCount * 2) return;
-  for (const element of described) element.text = element.node.description;
+  if (describedElements.length <= textCount * 2) return;
+  for (const element of describedElements) element.text = element.node.description;
 }
 
 /** Returns the elements that are at least partly inside `windowBounds`, in pre-order. */

@@ -6,7 +6,7 @@ extend([a11yPlugin]);
 
 const MIN_CONTRAST_RATIO = 4.5;
 const MIN_INK_CHROMA = 40;
-const DARKEST_PRINT = 28;
+const MIN_INK_CHANNEL_VALUE = 28;
 const MAX_INK_GAIN = 5;
 const CHANNELS = ['r', 'g', 'b'];
 const NEUTRAL_TEXT_COLORS = ['#1b1b1b', '#ffffff'];
@@ -44,19 +44,21 @@ function findInk(pixels, backgroundPixel) {
   return ink;
 }
 
-/** Moves a blend of ink and paper away from the paper until one channel is as strong as print. */
-function restoreInk(blend, paper) {
+/** Extrapolates a blend of ink and background away from the background until a channel saturates. */
+function restoreInk(blendedRgb, backgroundRgb) {
   const getLimit = (channel) => {
-    const difference = blend[channel] - paper[channel];
+    const difference = blendedRgb[channel] - backgroundRgb[channel];
     return (
-      Math.abs(((difference < 0 ? DARKEST_PRINT : 255) - paper[channel]) / difference) || Infinity
+      Math.abs(
+        ((difference < 0 ? MIN_INK_CHANNEL_VALUE : 255) - backgroundRgb[channel]) / difference,
+      ) || Infinity
     );
   };
   const factor = clamp(Math.min(...CHANNELS.map(getLimit)), 1, MAX_INK_GAIN);
   return Object.fromEntries(
     CHANNELS.map((channel) => [
       channel,
-      paper[channel] + (blend[channel] - paper[channel]) * factor,
+      backgroundRgb[channel] + (blendedRgb[channel] - backgroundRgb[channel]) * factor,
     ]),
   );
 }
@@ -70,14 +72,14 @@ export function selectBoxColors(pixels, isBlurred) {
   const getQuantile = (share) => backgroundPixels[Math.floor(backgroundPixels.length * share)];
   const { pixel, distance, count } = findInk(pixels, getQuantile(0.5));
   // The edges of glyphs tint the background's samples towards the ink.
-  const paper = toRgb(getQuantile(distance < 0 ? 0.8 : 0.2));
-  const ink = isBlurred ? restoreInk(toRgb(pixel), paper) : toRgb(pixel);
+  const backgroundRgb = toRgb(getQuantile(distance < 0 ? 0.8 : 0.2));
+  const ink = isBlurred ? restoreInk(toRgb(pixel), backgroundRgb) : toRgb(pixel);
 
   // A grey that occurs once is usually the antialiased edge of black or white text.
   const chroma = Math.max(ink.r, ink.g, ink.b) - Math.min(ink.r, ink.g, ink.b);
   const isSolid = !isBlurred && count > 1;
   const inkColors = isSolid || chroma >= MIN_INK_CHROMA ? [colord(ink).toHex()] : [];
-  const background = colord(paper);
+  const background = colord(backgroundRgb);
   // Black has the minimum ratio on every colour on which white lacks it.
   const textColor =
     [...inkColors, ...NEUTRAL_TEXT_COLORS].find(

@@ -71,15 +71,15 @@ function appendEllipsis(text, width, maxWidth) {
 }
 
 /** Returns `{ lines, isTruncated }`: at most `maxLineCount` strings that fit `maxWidth`. */
-export function breakIntoLines(measured, maxWidth, maxLineCount) {
-  const hasWideSegment = getMaxSegmentWidth(measured) > maxWidth;
+export function breakIntoLines(measuredText, maxWidth, maxLineCount) {
+  const hasWideSegment = getMaxSegmentWidth(measuredText) > maxWidth;
   const ranges = wrapText(
-    hasWideSegment ? splitWideSegments(measured, maxWidth) : measured,
+    hasWideSegment ? splitWideSegments(measuredText, maxWidth) : measuredText,
     maxWidth,
   );
   const lines = ranges
     .slice(0, maxLineCount)
-    .map(({ start, end }) => measured.text.slice(start, end).trimEnd());
+    .map(({ start, end }) => measuredText.text.slice(start, end).trimEnd());
   const isTruncated = ranges.length > maxLineCount;
   if (isTruncated)
     lines.push(appendEllipsis(lines.pop(), ranges[maxLineCount - 1].width, maxWidth));

@@ -151,11 +151,11 @@ export function createPackManager({
 
     const controller = new AbortController();
     const { signal } = controller;
-    const check = runExclusively(languageCode, () => checkJob(languageCode, signal));
-    const run = runExclusively(DOWNLOAD_QUEUE, () =>
+    const checkPromise = runExclusively(languageCode, () => checkJob(languageCode, signal));
+    const runPromise = runExclusively(DOWNLOAD_QUEUE, () =>
       enqueueOperation(languageCode, () => runJob(languageCode, signal)),
     );
-    const completion = check.then(() => (signal.aborted ? undefined : run));
+    const completion = checkPromise.then(() => (signal.aborted ? undefined : runPromise));
     updateRecord(languageCode, {
       job: { controller, completion },
       progress: { phase: 'queued' },

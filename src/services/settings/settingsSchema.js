@@ -8,11 +8,14 @@ import { parseServerUrl } from './serverUrl.js';
 export const ENGINE_PREFERENCES = ['deviceOnly', 'preferDevice', 'onlineAllowed'];
 export const THEME_PREFERENCES = ['system', 'light', 'dark', 'highContrast'];
 
-const flag = z.boolean().catch(false);
-const languageCode = z.string().refine(getLanguage);
-const sourceLanguageCode = languageCode.or(z.literal(AUTO_LANGUAGE));
-const languagePair = z.object({ sourceLang: sourceLanguageCode, targetLang: languageCode });
-const serverUrl = z
+const flagSchema = z.boolean().catch(false);
+const languageCodeSchema = z.string().refine(getLanguage);
+const sourceLangSchema = languageCodeSchema.or(z.literal(AUTO_LANGUAGE));
+const languagePairSchema = z.object({
+  sourceLang: sourceLangSchema,
+  targetLang: languageCodeSchema,
+});
+const serverUrlSchema = z
   .string()
   .transform((text) => parseServerUrl(text).url ?? '')
   .catch('');
@@ -26,32 +29,34 @@ function createGroupSchema(shape) {
 }
 
 const settingsSchema = createGroupSchema({
-  sourceLang: sourceLanguageCode.catch(AUTO_LANGUAGE),
+  sourceLang: sourceLangSchema.catch(AUTO_LANGUAGE),
   // Null follows the device language.
-  targetLang: languageCode.nullable().catch(null),
+  targetLang: languageCodeSchema.nullable().catch(null),
   // An unreadable preference may have been deviceOnly, so it must not fall back to going online.
   enginePref: z.enum(ENGINE_PREFERENCES).catch('deviceOnly'),
   speechRate: createRangeSchema(SPEECH_RATE_RANGE).catch(1),
-  bubbleEnabled: flag,
+  bubbleEnabled: flagSchema,
   bubbleOpacity: createRangeSchema(BUBBLE_OPACITY_RANGE).catch(0.85),
-  keyboardOnline: flag,
-  crashReports: flag,
-  isKeyboardHistoryEnabled: flag,
+  keyboardOnline: flagSchema,
+  crashReports: flagSchema,
+  isKeyboardHistoryEnabled: flagSchema,
   theme: z.enum(THEME_PREFERENCES).catch('system'),
-  featurePairs: createGroupSchema(createShape(PAIR_FEATURES, languagePair.nullable().catch(null))),
-  consents: createGroupSchema(createShape(CONSENT_FEATURES, flag)),
-  hasAcceptedScreenReading: flag,
+  featurePairs: createGroupSchema(
+    createShape(PAIR_FEATURES, languagePairSchema.nullable().catch(null)),
+  ),
+  consents: createGroupSchema(createShape(CONSENT_FEATURES, flagSchema)),
+  hasAcceptedScreenReading: flagSchema,
   servers: createGroupSchema({
-    translateUrl: serverUrl,
-    dictionaryUrl: serverUrl,
-    packsUrl: serverUrl,
+    translateUrl: serverUrlSchema,
+    dictionaryUrl: serverUrlSchema,
+    packsUrl: serverUrlSchema,
     apiKey: z.string().catch(''),
   }),
   recentLanguages: z
     .array(z.unknown())
     .transform((codes) => codes.filter(getLanguage))
     .catch(() => []),
-  isOnboardingComplete: flag,
+  isOnboardingComplete: flagSchema,
 });
 
 /** Returns complete settings, with a safe value for each missing or invalid field of `value`. */

@@ -9,18 +9,18 @@ export const MIN_HOLD_MS = 300;
 /** @param onSpeech Receives `{ speaker, text }` when a recording ends with recognized text. */
 export function createRecordingController({ services, store, onStart, onSpeech }) {
   const { dispatch, getState } = store;
-  let active = null;
+  let activeRecording = null;
   // A press that arrived while the previous recording was waiting for its final result.
   let pendingRequest = null;
 
   function closeRecording(patch) {
-    clearTimeout(active.timeoutId);
-    active = null;
+    clearTimeout(activeRecording.timeoutId);
+    activeRecording = null;
     dispatch(updateConversation({ recording: null, ...patch }));
   }
 
   function handleResult({ text, errorCode }) {
-    const { speaker, languageCode, promptKey } = active;
+    const { speaker, languageCode, promptKey } = activeRecording;
     const hintKey = text ? promptKey : 'noSpeech';
     closeRecording({
       hint: hintKey ? { speaker, promptKey: hintKey } : null,
@@ -32,16 +32,16 @@ export function createRecordingController({ services, store, onStart, onSpeech }
   }
 
   function requestFinalResult(promptKey) {
-    clearTimeout(active.timeoutId);
-    active.promptKey = promptKey;
+    clearTimeout(activeRecording.timeoutId);
+    activeRecording.promptKey = promptKey;
     dispatch(updateRecording({ isStopping: true, level: 0 }));
     services.haptics.playImpact();
-    active.session.stop();
+    activeRecording.session.stop();
   }
 
   /** `isHeld` is false when a key or a screen reader toggles the microphone. */
   function startRecording({ speaker, isHeld }) {
-    if (active) {
+    if (activeRecording) {
       if (selectRecording(getState()).isStopping) pendingRequest = { speaker, isHeld };
       return;
     }
@@ -57,23 +57,23 @@ export function createRecordingController({ services, store, onStart, onSpeech }
       ...plan,
       onProgress: (patch) => dispatch(updateRecording(patch)),
     });
-    active = {
+    activeRecording = {
       speaker,
       session,
       languageCode: selectSpeakerLanguage(getState(), speaker),
       startedAtMs: Date.now(),
       timeoutId: setTimeout(() => requestFinalResult('timeLimit'), MAX_RECORDING_MS),
     };
-    session.result.then((result) => active?.session === session && handleResult(result));
+    session.result.then((result) => activeRecording?.session === session && handleResult(result));
     onStart(speaker);
   }
 
   /** Closes the microphone at once. Text that was already recognized still becomes a turn. */
   function interruptRecording(patch) {
     pendingRequest = null;
-    if (!active) return;
+    if (!activeRecording) return;
     const { speaker, partialText } = selectRecording(getState());
-    active.session.abort();
+    activeRecording.session.abort();
     closeRecording(patch);
     if (partialText) onSpeech({ speaker, text: partialText });
   }
@@ -82,7 +82,7 @@ export function createRecordingController({ services, store, onStart, onSpeech }
     if (pendingRequest?.speaker === speaker) pendingRequest = null;
     const recording = selectRecording(getState());
     if (recording?.speaker !== speaker || recording.isStopping) return;
-    const isTooShort = recording.isHeld && Date.now() - active.startedAtMs < MIN_HOLD_MS;
+    const isTooShort = recording.isHeld && Date.now() - activeRecording.startedAtMs < MIN_HOLD_MS;
     if (isTooShort && !recording.partialText) {
       interruptRecording({ hint: { speaker, promptKey: 'tooShort' } });
     } else {

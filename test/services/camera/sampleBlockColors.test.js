@@ -1,7 +1,7 @@
 import { sampleBlockColors } from '../../../src/services/camera/sampleBlockColors.js';
 import { selectBoxColors } from '../../../src/services/overlay/selectBoxColors.js';
 
-test('finds the paper colour around a line that blurs into one row of the thumbnail', () => {
+test('finds the background colour around a line that blurs into one row of the thumbnail', () => {
   const rowValues = [240, 240, 170, 240, 240];
   const thumbnail = {
     width: 1,

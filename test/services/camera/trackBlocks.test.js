@@ -23,16 +23,20 @@ test('holds a block still under jitter and follows a real movement', () => {
 });
 
 test('ignores one misreading while the camera pans, and accepts a repeated reading', () => {
-  const misread = DISHES.with(0, 'Soupe de Iégumes');
-  expect(listTexts(trackFrames(createFrame(DISHES), createFrame(misread, 120)))).toEqual(DISHES);
+  const misreadTexts = DISHES.with(0, 'Soupe de Iégumes');
+  expect(listTexts(trackFrames(createFrame(DISHES), createFrame(misreadTexts, 120)))).toEqual(
+    DISHES,
+  );
   expect(
-    listTexts(trackFrames(createFrame(misread), createFrame(DISHES), createFrame(DISHES))),
+    listTexts(trackFrames(createFrame(misreadTexts), createFrame(DISHES), createFrame(DISHES))),
   ).toEqual(DISHES);
 });
 
 test('shows a changed number at once', () => {
-  const changed = DISHES.with(2, 'Départ du quai 13');
-  expect(listTexts(trackFrames(createFrame(DISHES), createFrame(changed)))).toEqual(changed);
+  const changedTexts = DISHES.with(2, 'Départ du quai 13');
+  expect(listTexts(trackFrames(createFrame(DISHES), createFrame(changedTexts)))).toEqual(
+    changedTexts,
+  );
 });
 
 test('keeps a missed block in order for one frame only', () => {

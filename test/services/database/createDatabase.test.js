@@ -95,13 +95,13 @@ test.each([
   await history.saveTranslation(createTranslation());
   await expect(database.restoreArchives()).rejects.toMatchObject({ code: 'databaseFailed' });
 
-  const relaunched = await launchApplication();
-  expect(relaunched.getStatus()).toMatchObject({ failure: null, hasArchive: true });
-  expect(await relaunched.history.countTranslations()).toBe(1);
+  const restartedApplication = await launchApplication();
+  expect(restartedApplication.getStatus()).toMatchObject({ failure: null, hasArchive: true });
+  expect(await restartedApplication.history.countTranslations()).toBe(1);
   expect(await readdir(directory)).toHaveLength(2);
   expect(await isFileEqualTo(bytes)).toBe(true);
 
-  await relaunched.database.deleteArchives();
+  await restartedApplication.database.deleteArchives();
   expect(await readdir(directory)).not.toContain(DEFAULT_FILE_NAME);
 });
 

@@ -180,9 +180,9 @@ describe('properties', () => {
   test('a box covers a source that no other block is near', () =>
     assertProperty(({ blocks, boxes }) => {
       blocks.forEach((block, blockIndex) => {
-        const surroundings = inflateRect(block.bounds, 16, 52);
+        const inflatedBounds = inflateRect(block.bounds, 16, 52);
         const isIsolated = blocks.every(
-          (other) => other === block || !intersectRects(surroundings, other.bounds),
+          (other) => other === block || !intersectRects(inflatedBounds, other.bounds),
         );
         const visibleBounds = intersectRects(block.bounds, VIEWPORT);
         if (!isIsolated || !visibleBounds || block.isControl || !block.translation.trim()) return;

@@ -153,7 +153,7 @@ describe('turns', () => {
     expect(listUtterances()).toHaveLength(1);
   });
 
-  async function returnAfter(durationMs) {
+  async function reenterScreenAfter(durationMs) {
     conversation.leaveScreen();
     await advanceTime(durationMs);
     await conversation.enterScreen();
@@ -164,8 +164,8 @@ describe('turns', () => {
     );
 
   test.each([
-    ['a short absence', 2, () => returnAfter(RESUME_WINDOW_MS)],
-    ['a long absence', 1, () => returnAfter(RESUME_WINDOW_MS + 1)],
+    ['a short absence', 2, () => reenterScreenAfter(RESUME_WINDOW_MS)],
+    ['a long absence', 1, () => reenterScreenAfter(RESUME_WINDOW_MS + 1)],
     ['New conversation', 1, () => conversation.startNewConversation()],
     ['a language change', 1, swapLanguages],
   ])('after %s the next one is number %d', async (_title, turnCount, interruptConversation) => {
@@ -181,7 +181,7 @@ describe('turns', () => {
   test('an unsaved one survives a long absence and a change of the pair on Translate', async () => {
     jest.spyOn(services.history, 'saveTurn').mockRejectedValue(new Error('disk I/O error'));
     await speakPhrase('A');
-    await returnAfter(RESUME_WINDOW_MS + 1);
+    await reenterScreenAfter(RESUME_WINDOW_MS + 1);
     store.dispatch(chooseLanguagePair({ feature: 'text', sourceLang: 'fr', targetLang: 'de' }));
     expect(getState().turns).toMatchObject([{ sourceText: QUESTION }]);
   });

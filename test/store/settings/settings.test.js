@@ -41,10 +41,10 @@ test('settings, consents and the API key survive a restart', async () => {
   const { store, services } = await startWithTrustedServer();
   store.dispatch(updateSettings({ theme: 'highContrast', speechRate: 1.7, keyboardOnline: true }));
   store.dispatch(chooseLanguagePair({ feature: 'camera', sourceLang: 'ja', targetLang: 'fr' }));
-  const restarted = await startTestApplication({
+  const restartedApplication = await startTestApplication({
     overrides: { keyValueStorage: services.keyValueStorage },
   });
-  expect(restarted.store.getState().settings).toEqual(store.getState().settings);
+  expect(restartedApplication.store.getState().settings).toEqual(store.getState().settings);
 });
 
 test('each invalid field falls back to its safe value and valid fields are kept', async () => {

@@ -1,4 +1,5 @@
 // Invariants: no text outlives a call, and the abort signal is checked before and after each batch.
+import { mapValues } from 'es-toolkit/object';
 import { PIVOT_LANGUAGE } from '../../../data/languages.js';
 import { AppError, throwIfAborted } from '../../../utils/AppError.js';
 import { createResultCollector } from '../createResultCollector.js';
@@ -30,9 +31,7 @@ function createResult({ sentences, separators }, translations) {
 function describeModel({ languageCode, version, directoryPath, manifest }, directionName) {
   const { format, files, options } = manifest.directions[directionName];
   const directory = directoryPath.replace(/\/$/, '');
-  const filePaths = Object.fromEntries(
-    Object.entries(files).map(([role, { path }]) => [role, `${directory}/${path}`]),
-  );
+  const filePaths = mapValues(files, ({ path }) => `${directory}/${path}`);
   const key = `${directory}/${version}/${directionName}`;
   return { key, languageCode, format, filePaths, options };
 }
