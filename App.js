@@ -8,9 +8,11 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider, useSelector } from 'react-redux';
 import { ErrorBoundary } from './src/components/common/ErrorBoundary.js';
+import { ModalProvider } from './src/design/Modal.js';
 import { SnackbarProvider } from './src/design/Snackbar.js';
 import { ReducedMotionProvider } from './src/design/useReducedMotion.js';
 import { ThemeNameContext } from './src/design/useTheme.js';
+import { WindowLayoutProvider } from './src/design/useWindowLayout.js';
 import { ServicesContext, useServices } from './src/hooks/useServices.js';
 import { RootNavigator } from './src/navigation/RootNavigator.js';
 import { selectThemeName } from './src/store/settings/selectors.js';
@@ -31,7 +33,11 @@ function ThemedApp() {
           <ErrorBoundary onError={crashLog.recordError}>
             <ReducedMotionProvider>
               <SnackbarProvider>
-                <RootNavigator />
+                <ModalProvider>
+                  <WindowLayoutProvider>
+                    <RootNavigator />
+                  </WindowLayoutProvider>
+                </ModalProvider>
               </SnackbarProvider>
             </ReducedMotionProvider>
           </ErrorBoundary>

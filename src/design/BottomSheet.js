@@ -46,7 +46,13 @@ export function BottomSheet({ isVisible, title, onClose, isFullHeight = false, c
           ]}
         >
           <View style={styles.header}>
-            <Text role="heading" aria-level={2} variant="subtitle" style={styles.title}>
+            <Text
+              role="heading"
+              aria-level={2}
+              variant="subtitle"
+              maxFontSizeMultiplier={1.4}
+              style={styles.title}
+            >
               {title}
             </Text>
             <IconButton icon="close" label={t('close')} onPress={onClose} />

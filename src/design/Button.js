@@ -5,6 +5,7 @@ import { Text } from './Text.js';
 import { RADIUS, SPACING } from './tokens.js';
 import { Touchable } from './Touchable.js';
 import { useButtonColors } from './useButtonColors.js';
+import { useWindowLayout } from './useWindowLayout.js';
 
 /** @param variant primary, secondary, surface, text or danger. */
 export function Button({
@@ -18,12 +19,20 @@ export function Button({
   ...props
 }) {
   const { fillStyle, contentColor } = useButtonColors(variant);
-  const renderIcon = (name) => name && <Icon name={name} size={20} color={contentColor} />;
+  const { hasLargeText } = useWindowLayout();
+  const renderIcon = (name) =>
+    name && !hasLargeText && <Icon name={name} size={20} color={contentColor} />;
   return (
     <Touchable
       label={accessibilityLabel}
       aria-busy={isLoading}
-      style={[styles.button, variant === 'text' && styles.textButton, fillStyle, style]}
+      style={[
+        styles.button,
+        hasLargeText && styles.narrowButton,
+        variant === 'text' && styles.textButton,
+        fillStyle,
+        style,
+      ]}
       {...props}
     >
       {renderIcon(icon)}
@@ -45,6 +54,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
     borderRadius: RADIUS.control,
   },
+  narrowButton: { paddingHorizontal: SPACING.md },
   textButton: { paddingHorizontal: SPACING.sm },
   label: { flexShrink: 1, minWidth: 0, textAlign: 'center' },
 });

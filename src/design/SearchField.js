@@ -28,6 +28,7 @@ export function SearchField({ label, value, onChangeText, style, ...props }) {
         placeholder={label}
         value={value}
         onChangeText={onChangeText}
+        maxFontSizeMultiplier={1.5}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

@@ -7,6 +7,7 @@ import { useTheme } from './useTheme.js';
 
 const DURATION_MS = 3000;
 const ACTION_DURATION_MS = 8000;
+const MAX_FONT_SCALE = 1.4;
 
 const ShowSnackbarContext = createContext(null);
 const SnackbarStateContext = createContext(null);
@@ -66,12 +67,16 @@ export function SnackbarHost({ bottomInset = 0 }) {
       ]}
     >
       <View role="alert" style={[styles.snackbar, { backgroundColor: colors.inverseSurface }]}>
-        <Text color="onInverseSurface" style={styles.message}>
+        <Text
+          color="onInverseSurface"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.message}
+        >
           {snackbar.message}
         </Text>
         {snackbar.onAction && (
           <Touchable onPress={runAction} style={styles.action}>
-            <Text variant="bodyBold" color="inversePrimary">
+            <Text variant="bodyBold" color="inversePrimary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
               {snackbar.actionLabel}
             </Text>
           </Touchable>

@@ -2,7 +2,7 @@ import { useContext } from 'react';
 import { I18nContext } from 'react-i18next';
 import { Text as NativeText, StyleSheet } from 'react-native';
 import { getLanguage, isRightToLeft } from '../data/languages.js';
-import { FONT_FAMILIES, TYPOGRAPHY } from './tokens.js';
+import { FONT_FAMILIES, getMaxFontScale, TYPOGRAPHY } from './tokens.js';
 import { useTheme } from './useTheme.js';
 
 const SECONDARY_VARIANTS = ['secondary', 'caption', 'sectionLabel'];
@@ -25,8 +25,10 @@ export function Text({ variant = 'body', color, languageCode, style, ...props })
   const { colors } = useTheme();
   const { i18n } = useContext(I18nContext);
   const defaultColor = SECONDARY_VARIANTS.includes(variant) ? 'textSecondary' : 'textPrimary';
+  const { fontSize } = StyleSheet.flatten([TYPOGRAPHY[variant], style]);
   return (
     <NativeText
+      maxFontSizeMultiplier={getMaxFontScale(fontSize)}
       lang={languageCode}
       // React Native maps aria-live on View, but not on Text.
       accessibilityLiveRegion={props['aria-live']}

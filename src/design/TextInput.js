@@ -1,5 +1,5 @@
 import { TextInput as NativeTextInput, StyleSheet } from 'react-native';
-import { TYPOGRAPHY } from './tokens.js';
+import { getMaxFontScale, TYPOGRAPHY } from './tokens.js';
 import { useTheme } from './useTheme.js';
 
 /** An unframed, themed input. Its container must show the focus state. */
@@ -8,6 +8,7 @@ export function TextInput({ label, variant = 'body', style, ...props }) {
   return (
     <NativeTextInput
       aria-label={label}
+      maxFontSizeMultiplier={getMaxFontScale(TYPOGRAPHY[variant].fontSize)}
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.primary}
       selectionHandleColor={colors.primary}

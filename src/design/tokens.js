@@ -93,3 +93,8 @@ export const TYPOGRAPHY = {
     textTransform: 'uppercase',
   },
 };
+
+const MAX_SCALED_FONT_SIZE = 36;
+
+/** Body text can double, and larger type grows less, as in the nonlinear scaling of Android 14. */
+export const getMaxFontScale = (fontSize) => Math.max(1, MAX_SCALED_FONT_SIZE / fontSize);

@@ -1,10 +1,18 @@
 import { AUTO_LANGUAGE } from '../data/languages.js';
 
+const SHORT_NAMES = { 'zh-Hans': '简', 'zh-Hant': '繁' };
+
+export const SIDE_TITLE_KEYS = { sourceLang: 'language.source', targetLang: 'language.target' };
+
 /** Returns the name of `languageCode`, or of Auto, in the interface language. */
 export function getLanguageName(languageCode, t) {
   return languageCode === AUTO_LANGUAGE
     ? t('common:language.auto')
     : t(`languages:${languageCode}`);
+}
+
+export function abbreviateLanguage(languageCode) {
+  return SHORT_NAMES[languageCode] ?? languageCode.toUpperCase();
 }
 
 /** Returns "French → English". */

@@ -2,7 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { fetch } from 'expo/fetch';
 import * as Haptics from 'expo-haptics';
 import * as Linking from 'expo-linking';
-import { Appearance, AppState } from 'react-native';
+import { Appearance, AppState, Platform } from 'react-native';
 import { subscribeToUncaughtErrors } from './subscribeToUncaughtErrors.js';
 
 function convertNetworkState({ isConnected, details }) {
@@ -51,6 +51,11 @@ export function createSystemAdapters({ appearance }) {
       getState: async () => convertNetworkState(await NetInfo.fetch()),
       subscribe: (listener) =>
         NetInfo.addEventListener((state) => listener(convertNetworkState(state))),
+      // iOS lets an app open only its own page, which has its mobile data switch.
+      openSettings: () =>
+        Platform.OS === 'android'
+          ? Linking.sendIntent('android.settings.WIRELESS_SETTINGS')
+          : Linking.openSettings(),
     },
     appState: {
       isForeground: () => AppState.currentState === 'active',

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Clipboard from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
-import { Appearance } from 'react-native';
+import { Appearance, PixelRatio } from 'react-native';
 import appConfig from '../../app.json' with { type: 'json' };
 
 // Android's regional preferences, as in en-GB-u-mu-celsius, would match no voice or speech model.
@@ -16,6 +16,7 @@ export function createUniversalAdapters() {
     keyValueStorage: AsyncStorage,
     appearance: {
       getColorScheme,
+      getFontScale: () => PixelRatio.getFontScale(),
       subscribe(listener) {
         Appearance.addChangeListener(() => listener(getColorScheme()));
       },

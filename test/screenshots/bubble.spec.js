@@ -6,7 +6,7 @@ import {
   launchWithBubble,
   translateScreen,
 } from '../e2e/support/bubble.js';
-import { installPack } from '../e2e/support/packs.js';
+import { installPack, setControls } from '../e2e/support/packs.js';
 import { test } from './fixtures.js';
 
 const SAMPLE_APPS = ['Messenger', 'Social feed', 'News', 'Sign-in form', 'Manga', 'Game'];
@@ -66,6 +66,12 @@ test('bubble panel', async ({ page, phone, captureScreen }) => {
   await captureScreen('bubble-list');
   await getPanelButton(page, /^Change languages/).click();
   await captureScreen('bubble-picker');
+  await phone.setAirplaneMode(false);
+  await setControls(page, { downloadBytesPerSecond: 10_000 });
+  await getPanelButton(page, 'G').click();
+  await getPanelButton(page, 'Download German').click();
+  await getPanelButton(page, 'Cancel German download').waitFor();
+  await captureScreen('bubble-picker-initial');
   await getBubble(page).click();
   await dragBubble(page, { x: 220, y: 420 });
   await captureScreen('bubble-drag');

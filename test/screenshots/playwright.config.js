@@ -6,6 +6,7 @@ const SCREEN_SIZES = [
   { width: 320, height: 640 },
   { width: 390, height: 844 },
   { width: 768, height: 1024 },
+  { width: 844, height: 390 },
 ];
 
 export default await createPlaywrightConfig({

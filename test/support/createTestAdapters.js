@@ -48,7 +48,7 @@ export function createTestAdapters({ simulator, serverUrl, localeTags = ['en-US'
     ...systemAdapters,
     fetch: jest.fn(systemAdapters.fetch),
     keyValueStorage: createMemoryStorage(),
-    appearance: { getColorScheme: () => 'light', subscribe: jest.fn() },
+    appearance: { getColorScheme: () => 'light', getFontScale: () => 1, subscribe: jest.fn() },
     clipboard: createFakeClipboard(),
     device: { appVersion: '1.0.0', createId: randomUUID, getLocaleTags: () => localeTags },
     uncaughtErrors: { subscribe: jest.fn() },

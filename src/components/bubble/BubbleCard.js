@@ -1,14 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../../design/Button.js';
 import { Card } from '../../design/Card.js';
 import { IconTile } from '../../design/IconTile.js';
+import { useIsModalOpen } from '../../design/Modal.js';
 import { SwitchRow } from '../../design/SwitchRow.js';
 import { Text } from '../../design/Text.js';
 import { SPACING } from '../../design/tokens.js';
+import { useWindowLayout } from '../../design/useWindowLayout.js';
 import { useServices } from '../../hooks/useServices.js';
 import {
   selectBubbleStatus,
@@ -75,12 +77,24 @@ function BubbleConsentSheet({ onClose }) {
   );
 }
 
+function useSwitchVisibilityReport() {
+  const dispatch = useDispatch();
+  const isModalOpen = useIsModalOpen();
+  const isSwitchVisible = useIsFocused() && !isModalOpen;
+  useEffect(() => {
+    dispatch(updateBubble({ isSwitchVisible }));
+    return () => void dispatch(updateBubble({ isSwitchVisible: false }));
+  }, [dispatch, isSwitchVisible]);
+}
+
 export function BubbleCard() {
   const { t } = useTranslation('bubble');
   const dispatch = useDispatch();
+  const { isNarrow } = useWindowLayout();
   const status = useSelector(selectBubbleStatus);
   const descriptionKey = useSelector(selectDescriptionKey);
   const [wasJustEnabled, setWasJustEnabled] = useState(false);
+  useSwitchVisibilityReport();
   if (status === 'unavailable') return null;
 
   function setBubbleEnabled(bubbleEnabled) {
@@ -91,7 +105,11 @@ export function BubbleCard() {
   return (
     <Card style={styles.card}>
       <SwitchRow
-        leading={<IconTile isRound icon="language" color="onPrimary" backgroundColor="primary" />}
+        leading={
+          !isNarrow && (
+            <IconTile isRound icon="language" color="onPrimary" backgroundColor="primary" />
+          )
+        }
         title={t('card.title')}
         description={t(`card.${descriptionKey}`)}
         value={status !== 'off'}

@@ -6,16 +6,18 @@ import { Button } from '../../design/Button.js';
 import { Icon } from '../../design/Icon.js';
 import { Text } from '../../design/Text.js';
 import { SPACING } from '../../design/tokens.js';
+import { useWindowLayout } from '../../design/useWindowLayout.js';
 import { usePermission } from '../../hooks/usePermission.js';
 import { RestrictedSettingsSheet } from './RestrictedSettingsSheet.js';
 import { ScreenReadingDisclosureSheet } from './ScreenReadingDisclosureSheet.js';
 
 function SetupStep({ permissionName, isDone, actionLabel, onPress }) {
   const { t } = useTranslation();
+  const { isNarrow } = useWindowLayout();
   const step = t(`permissions.${permissionName}.title`);
   return (
-    <View style={styles.step}>
-      <View style={styles.summary}>
+    <View style={[styles.step, !isNarrow && styles.row]}>
+      <View style={[styles.row, styles.summary, !isNarrow && styles.fill]}>
         {isDone ? (
           <View accessible role="img" aria-label={t('bubble:card.stepDone', { step })}>
             <Icon name="checkmark-circle" color="primary" />
@@ -23,7 +25,7 @@ function SetupStep({ permissionName, isDone, actionLabel, onPress }) {
         ) : (
           <Icon name="ellipse-outline" color="textSecondary" />
         )}
-        <Text style={styles.title}>{step}</Text>
+        <Text style={styles.fill}>{step}</Text>
       </View>
       {!isDone && (
         <Button
@@ -31,7 +33,7 @@ function SetupStep({ permissionName, isDone, actionLabel, onPress }) {
           label={actionLabel}
           accessibilityLabel={t('bubble:card.stepAction', { action: actionLabel, step })}
           onPress={onPress}
-          style={styles.action}
+          style={isNarrow ? styles.stackedAction : styles.action}
         />
       )}
     </View>
@@ -96,8 +98,10 @@ export function BubbleSetupSteps({ wasJustEnabled }) {
 
 const styles = StyleSheet.create({
   steps: { marginTop: -SPACING.sm, paddingHorizontal: SPACING.sm, paddingBottom: SPACING.sm },
-  step: { flexDirection: 'row', alignItems: 'center', minHeight: 48, paddingLeft: SPACING.sm },
-  summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  title: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  step: { justifyContent: 'center', minHeight: 48, paddingLeft: SPACING.sm },
+  summary: { gap: SPACING.md },
+  fill: { flex: 1 },
+  stackedAction: { alignSelf: 'flex-start', marginLeft: 28 },
   action: { maxWidth: '50%' },
 });

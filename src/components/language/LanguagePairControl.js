@@ -6,7 +6,7 @@ import { IconButton } from '../../design/IconButton.js';
 import { RADIUS, SPACING } from '../../design/tokens.js';
 import { useTheme } from '../../design/useTheme.js';
 import { useLanguagePair } from '../../hooks/useLanguagePair.js';
-import { getLanguageName } from '../../i18n/languageNames.js';
+import { getLanguageName, SIDE_TITLE_KEYS } from '../../i18n/languageNames.js';
 import {
   isAutoSupported,
   replacePairLanguage,
@@ -14,8 +14,6 @@ import {
 } from '../../services/settings/languagePairs.js';
 import { LanguageButton } from './LanguageButton.js';
 import { LanguagePicker } from './LanguagePicker.js';
-
-const SIDE_LABEL_KEYS = { sourceLang: 'language.source', targetLang: 'language.target' };
 
 /**
  * Shows and edits the stored pair of `feature`.
@@ -48,7 +46,7 @@ export function LanguagePairControl({ ref, feature, detectedLang, featured, onCh
     return (
       <LanguageButton
         name={name}
-        label={t('language.buttonLabel', { side: t(SIDE_LABEL_KEYS[side]), language: name })}
+        label={t('language.buttonLabel', { side: t(SIDE_TITLE_KEYS[side]), language: name })}
         onPress={() => setPicker({ side })}
         style={styles.side}
       />
@@ -71,7 +69,7 @@ export function LanguagePairControl({ ref, feature, detectedLang, featured, onCh
       {picker && (
         <LanguagePicker
           isVisible
-          title={t(picker.candidateCodes ? 'errors.lowConfidence' : SIDE_LABEL_KEYS[picker.side])}
+          title={t(picker.candidateCodes ? 'errors.lowConfidence' : SIDE_TITLE_KEYS[picker.side])}
           selectedCode={pair[picker.side]}
           hasAuto={
             picker.side === 'sourceLang' && isAutoSupported(feature) && !picker.candidateCodes

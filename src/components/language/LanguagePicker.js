@@ -2,25 +2,17 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { AUTO_LANGUAGE } from '../../data/languages.js';
 import { BottomSheet } from '../../design/BottomSheet.js';
 import { EmptyState } from '../../design/EmptyState.js';
 import { SearchField } from '../../design/SearchField.js';
 import { SectionLabel } from '../../design/SectionLabel.js';
 import { SPACING } from '../../design/tokens.js';
-import { listLanguageOptions, searchLanguageOptions } from '../../i18n/listLanguageOptions.js';
-import { normalizeSearchText } from '../../utils/normalizeSearchText.js';
+import {
+  createAutoOption,
+  listLanguageOptions,
+  searchLanguageOptions,
+} from '../../i18n/listLanguageOptions.js';
 import { LanguageRow } from './LanguageRow.js';
-
-function createAutoOption(t) {
-  const name = t('language.auto');
-  return {
-    code: AUTO_LANGUAGE,
-    name,
-    nativeName: t('language.autoDescription'),
-    searchTerms: [AUTO_LANGUAGE, normalizeSearchText(name)],
-  };
-}
 
 function useLanguageSections({ query, hasAuto, featured }) {
   const { t, i18n } = useTranslation();

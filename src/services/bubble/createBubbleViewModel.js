@@ -20,13 +20,13 @@ function findVisibleProblem(summary, { voiceConsentRequest, dismissedProblemCode
 /**
  * Returns everything that the native windows draw.
  *
- * @param input `{ i18n, themeName, opacity, pair, recentCodes, readyCodes, isDeviceOnly }`, the
- *   state of the open `session` (or null), and the panel's `controls`.
+ * @param input `{ i18n, themeName, fontScale, opacity, pair, recentCodes, readyCodes,
+ *   isDeviceOnly }`, the state of the open `session` (or null), and the panel's `controls`.
  */
 export function createBubbleViewModel(input) {
   const { i18n, session, controls } = input;
   const { t } = i18n;
-  const builder = createViewBuilder(input.themeName);
+  const builder = createViewBuilder(input);
   const { colors } = builder;
   const summary = session && summarizeSession(session);
   const problem = findVisibleProblem(summary, controls);

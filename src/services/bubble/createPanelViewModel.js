@@ -5,6 +5,7 @@ import { createBlockListView, createDivider } from './createBlockListView.js';
 import { createToolbarView } from './createToolbarView.js';
 
 const TOOLBAR_HEIGHT_SP = 76;
+const MAX_MESSAGE_FONT_SCALE = 1.4;
 const MAX_NAVIGATION_BAR_SHARE = 0.2;
 
 /** Selects the edge where the toolbar hides less foreign text, and never the field being typed in. */
@@ -33,8 +34,13 @@ function createMessageView({ builder, message: { icon, title, message, buttonRow
     createRow({ gap: SPACING.xs }, [
       builder.createIcon(icon, { color: 'textSecondary', width: 40 }),
       createColumn({ weight: 1, paddingVertical: SPACING.xs, isLive: true }, [
-        createText(title, { variant: 'bodyBold' }),
-        message && createText(message, { variant: 'secondary', color: 'textSecondary' }),
+        createText(title, { variant: 'bodyBold', maxScale: MAX_MESSAGE_FONT_SCALE }),
+        message &&
+          createText(message, {
+            variant: 'secondary',
+            color: 'textSecondary',
+            maxScale: MAX_MESSAGE_FONT_SCALE,
+          }),
       ]),
       builder.createIconButton({
         icon: 'close',
@@ -85,6 +91,7 @@ export function createPanelViewModel(context) {
         createPairPickerView({
           ...context,
           side: controls.pickerSide,
+          initial: controls.pickerInitial,
           hasAuto: true,
           suggestedCodes:
             controls.pickerSide === 'sourceLang' ? summary?.problem?.details.candidates : [],

@@ -1,17 +1,20 @@
 import { AUTO_LANGUAGE } from '../../data/languages.js';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../design/tokens.js';
-import { getLanguageName } from '../../i18n/languageNames.js';
+import { abbreviateLanguage, getLanguageName } from '../../i18n/languageNames.js';
 
 // Widths are in sp, so a larger system font selects the compact forms too.
 const MIN_SINGLE_ROW_WIDTH = 300;
+const MIN_LANGUAGE_NAMES_WIDTH = 350;
 const WIDTH_WITHOUT_SAVE_LABEL = 312;
 const LABEL_CHARACTER_WIDTH = 9;
+const PAIR_TEXT_LIMITS = { maxLines: 2, maxScale: 1.3 };
 
-function formatSessionPair({ session: { pair }, summary: { sourceLangs }, t }) {
+function formatSessionPair({ session: { pair }, summary: { sourceLangs }, t }, isAbbreviated) {
+  const formatLanguage = isAbbreviated ? abbreviateLanguage : getLanguageName;
   const [mainLang = pair.sourceLang, ...otherLangs] =
     pair.sourceLang === AUTO_LANGUAGE ? sourceLangs : [];
   const suffix = otherLangs.length > 0 ? `\u00a0+${otherLangs.length}` : '';
-  return `${getLanguageName(mainLang, t)}${suffix} → ${getLanguageName(pair.targetLang, t)}`;
+  return `${formatLanguage(mainLang, t)}${suffix} → ${formatLanguage(pair.targetLang, t)}`;
 }
 
 function describeStatus({ session, summary, t }) {
@@ -19,7 +22,7 @@ function describeStatus({ session, summary, t }) {
   return summary.translations.length > 0 ? t(`engine.${summary.engine}`) : '';
 }
 
-function createPairButton(context, weight) {
+function createPairButton(context, { weight, isAbbreviated }) {
   const { builder, t } = context;
   const pair = formatSessionPair(context);
   const status = describeStatus(context);
@@ -33,8 +36,12 @@ function createPairButton(context, weight) {
   };
   return builder.createRow(props, [
     builder.createColumn({ weight: 1 }, [
-      builder.createText(pair, { variant: 'secondaryBold', maxLines: 2 }),
-      status && builder.createText(status, { variant: 'caption', color: 'primary', maxLines: 1 }),
+      builder.createText(formatSessionPair(context, isAbbreviated), {
+        variant: 'secondaryBold',
+        ...PAIR_TEXT_LIMITS,
+      }),
+      status &&
+        builder.createText(status, { variant: 'caption', color: 'primary', ...PAIR_TEXT_LIMITS }),
     ]),
   ]);
 }
@@ -82,11 +89,14 @@ export function createToolbarView(context) {
   const gap = SPACING.xs;
   const props = { key: 'toolbar', gap, paddingHorizontal: SPACING.sm, paddingVertical: SPACING.sm };
   if (width >= MIN_SINGLE_ROW_WIDTH) {
-    return builder.createRow(props, [createPairButton(context, 1), ...buttons]);
+    return builder.createRow(props, [
+      createPairButton(context, { weight: 1, isAbbreviated: width < MIN_LANGUAGE_NAMES_WIDTH }),
+      ...buttons,
+    ]);
   }
   const equalButtons = buttons.map((button) => ({ ...button, weight: 1 }));
   return builder.createColumn(props, [
-    createPairButton(context),
+    createPairButton(context, {}),
     builder.createRow({ gap }, equalButtons),
   ]);
 }

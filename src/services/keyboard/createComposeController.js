@@ -167,6 +167,7 @@ export function createComposeController({
         isLandscape: session.isLandscape,
         notice: session.notice,
         pickerSide: session.pickerSide,
+        pickerInitial: session.pickerInitial,
         draft: field.draft,
         isComposing: field.isComposing,
         isIncognito: field.isIncognito,
@@ -182,8 +183,8 @@ export function createComposeController({
     insertTranslation,
     pasteText,
     setComposing,
-    setPickerSide(pickerSide) {
-      session.pickerSide = pickerSide;
+    setPicker(pickerSide, pickerInitial) {
+      Object.assign(session, { pickerSide, pickerInitial });
       onChange();
     },
     retryTranslation() {

@@ -3,10 +3,14 @@
 import layoutData from '../../data/keyboardLayouts.json' with { type: 'json' };
 import { getLanguage } from '../../data/languages.js';
 import { FONT_FAMILIES, SPACING } from '../../design/tokens.js';
-import { createViewBuilder } from '../nativeViews/createViewBuilder.js';
 import { createKeyPages } from './createKeyPages.js';
 import { DEFAULT_LAYOUT_ID, selectLayout } from './selectLayout.js';
-import { CARD_MIN_HEIGHT, TOOLBAR_HEIGHT, getSurfaceTokens } from './stripStyle.js';
+import {
+  CARD_MIN_HEIGHT,
+  TOOLBAR_HEIGHT,
+  createStripBuilder,
+  getSurfaceTokens,
+} from './stripStyle.js';
 
 // Appearances of the shift key by state, then of the action key by the field's action.
 const KEY_VARIANTS = {
@@ -24,8 +28,11 @@ const KEY_VARIANTS = {
   insertOriginal: { icon: 'return-down-back' },
 };
 
-function createTheme(themeName, characterFontSize, t) {
-  const { colors, createRow, createIcon, createText } = createViewBuilder(themeName);
+function createTheme(themeName, { characterFontSize, fontScale, t }) {
+  const { colors, createRow, createIcon, createText } = createStripBuilder({
+    themeName,
+    fontScale,
+  });
   const surfaces = getSurfaceTokens(themeName);
   const createStyle = (backgroundToken, textToken, fontSize, fontFamily = FONT_FAMILIES.bold) => ({
     backgroundColor: colors[backgroundToken],
@@ -56,7 +63,7 @@ function createTheme(themeName, characterFontSize, t) {
 }
 
 /** @param theme The `theme` setting. The input method itself follows the system's night mode. */
-export function createKeyboardDefinition({ languageCode, theme, t }) {
+export function createKeyboardDefinition({ languageCode, theme, fontScale, t }) {
   const { layoutId, isComplete } = selectLayout(languageCode);
   const spaceLabel = isComplete ? getLanguage(languageCode).nativeName : '';
   const { script, fontSize = 22 } = layoutData.layouts[layoutId];
@@ -64,6 +71,7 @@ export function createKeyboardDefinition({ languageCode, theme, t }) {
     name,
     { style: 'function', description: t(`keyboard:keys.${name}`), ...variant },
   ]);
+  const themeOptions = { characterFontSize: fontSize, fontScale, t };
   return {
     pages: createKeyPages({ layoutId, languageCode, spaceLabel, t }),
     // Passwords and addresses need ASCII, including the capital I that Turkish maps differently.
@@ -74,7 +82,7 @@ export function createKeyboardDefinition({ languageCode, theme, t }) {
       t,
     }),
     variants: Object.fromEntries(variants),
-    dayTheme: createTheme(theme === 'system' ? 'light' : theme, fontSize, t),
-    nightTheme: createTheme(theme === 'system' ? 'dark' : theme, fontSize, t),
+    dayTheme: createTheme(theme === 'system' ? 'light' : theme, themeOptions),
+    nightTheme: createTheme(theme === 'system' ? 'dark' : theme, themeOptions),
   };
 }

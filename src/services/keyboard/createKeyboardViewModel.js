@@ -1,14 +1,11 @@
 import { RADIUS, SPACING } from '../../design/tokens.js';
-import { formatLanguagePair } from '../../i18n/languageNames.js';
+import { abbreviateLanguage, formatLanguagePair } from '../../i18n/languageNames.js';
 import { createPairPickerView } from '../nativeViews/createPairPickerView.js';
-import { createViewBuilder } from '../nativeViews/createViewBuilder.js';
 import { createComposeCard } from './createComposeCard.js';
-import { getSurfaceTokens, TOOLBAR_HEIGHT } from './stripStyle.js';
+import { createStripBuilder, getSurfaceTokens, TOOLBAR_HEIGHT } from './stripStyle.js';
 
 const CHIP_HEIGHT = 36;
-const SHORT_NAMES = { 'zh-Hans': '简', 'zh-Hant': '繁' };
-
-const abbreviateLanguage = (code) => SHORT_NAMES[code] ?? code.toUpperCase();
+const MAX_TOOLBAR_FONT_SCALE = 1.1;
 
 /** The touch target is the toolbar's full height, and the pill inside it is smaller. */
 function createChip({ builder, themeName }, props, children) {
@@ -35,7 +32,7 @@ function createComposeToolbar(context) {
   };
   return builder.createRow({}, [
     createChip(context, pairProps, [
-      builder.createText(pairText, { variant: 'secondaryBold' }),
+      builder.createText(pairText, { variant: 'secondaryBold', maxScale: MAX_TOOLBAR_FONT_SCALE }),
       builder.createIcon('chevron-down', { size: 14 }),
     ]),
     builder.createIconButton({
@@ -53,6 +50,7 @@ function createComposeToolbar(context) {
       label: t('keyboard:plainTyping'),
       variant: 'text',
       textVariant: 'secondaryBold',
+      maxScale: MAX_TOOLBAR_FONT_SCALE,
       paddingHorizontal: SPACING.sm,
       action: { type: 'setComposing', isComposing: false },
     }),
@@ -81,7 +79,12 @@ function createPlainToolbar(context) {
 function createStrip(context) {
   const { builder, isComposing, isLandscape, pickerSide } = context;
   if (pickerSide) {
-    const picker = createPairPickerView({ ...context, side: pickerSide, hasAuto: false });
+    const picker = createPairPickerView({
+      ...context,
+      side: pickerSide,
+      initial: context.pickerInitial,
+      hasAuto: false,
+    });
     return builder.createColumn({ key: 'picker', weight: 1, backgroundColor: 'surface' }, [picker]);
   }
   const props = { paddingHorizontal: SPACING.xs };
@@ -98,12 +101,12 @@ function createStrip(context) {
 /**
  * Returns what the input method draws above its keys, and whether it sends the keys to JavaScript.
  *
- * @param state The compose controller's state, and `{ i18n, themeName, pair, recentCodes,
- *   readyCodes, isOnlineAllowed }`.
+ * @param state The compose controller's state, and `{ i18n, themeName, fontScale, pair,
+ *   recentCodes, readyCodes, getPack, isOnlineAllowed }`.
  */
 export function createKeyboardViewModel(state) {
   return {
-    strip: createStrip({ ...state, builder: createViewBuilder(state.themeName) }),
+    strip: createStrip({ ...state, builder: createStripBuilder(state) }),
     isComposing: state.isComposing,
     hasKeys: !state.pickerSide,
     enterAction: state.enterAction,

@@ -1,16 +1,24 @@
 import { AUTO_LANGUAGE } from '../../data/languages.js';
-import { RADIUS, SPACING } from '../../design/tokens.js';
-import { getLanguageName } from '../../i18n/languageNames.js';
-import { listLanguageOptions } from '../../i18n/listLanguageOptions.js';
+import { SPACING } from '../../design/tokens.js';
+import { groupLanguagesByInitial } from '../../i18n/groupLanguagesByInitial.js';
+import { getLanguageName, SIDE_TITLE_KEYS } from '../../i18n/languageNames.js';
+import { createAutoOption, listLanguageOptions } from '../../i18n/listLanguageOptions.js';
+import { createLanguageRowView } from './createLanguageRowView.js';
+
+const INITIALS_PER_ROW = 6;
 
 function createHeader({ builder, i18n: { t }, pair, side }) {
-  function createSideButton(buttonSide, titleKey) {
+  function createSideButton(buttonSide) {
     const language = getLanguageName(pair[buttonSide], t);
     return builder.createButton({
       label: language,
-      accessibilityLabel: t('language.buttonLabel', { side: t(titleKey), language }),
+      accessibilityLabel: t('language.buttonLabel', {
+        side: t(SIDE_TITLE_KEYS[buttonSide]),
+        language,
+      }),
       variant: buttonSide === side ? 'primary' : 'secondary',
       textVariant: 'secondaryBold',
+      maxScale: 1.1,
       paddingHorizontal: SPACING.xs,
       isSelected: buttonSide === side,
       weight: 1,
@@ -20,82 +28,102 @@ function createHeader({ builder, i18n: { t }, pair, side }) {
   const createAction = (icon, labelKey, type) =>
     builder.createIconButton({ icon, label: t(labelKey), action: { type } });
   return builder.createRow({ paddingHorizontal: SPACING.sm, paddingVertical: SPACING.sm }, [
-    createSideButton('sourceLang', 'language.source'),
+    createSideButton('sourceLang'),
     createAction('swap-horizontal', 'language.swap', 'swapLanguages'),
-    createSideButton('targetLang', 'language.target'),
+    createSideButton('targetLang'),
     createAction('close', 'close', 'closePicker'),
   ]);
 }
 
-function createLanguageRow({ code, name, nativeName }, { builder, i18n, pair, side, readyCodes }) {
-  const { createRow, createColumn, createText, createIcon } = builder;
-  const isSelected = code === pair[side];
-  const props = {
-    minHeight: 52,
-    gap: SPACING.sm,
+function createSection(builder, title, views) {
+  const label = builder.createText(title.toUpperCase(), {
+    variant: 'sectionLabel',
+    color: 'textSecondary',
     paddingHorizontal: SPACING.sm,
-    paddingVertical: SPACING.xs,
-    radius: RADIUS.control,
-    backgroundColor: isSelected ? 'primaryContainer' : undefined,
-    isSelected,
-    action: { type: 'selectLanguage', side, languageCode: code },
-  };
-  return createRow(props, [
-    createColumn({ weight: 1 }, [
-      createText(name, { variant: 'bodyBold' }),
-      nativeName !== name &&
-        createText(nativeName, { variant: 'secondary', color: 'textSecondary' }),
-    ]),
-    readyCodes.includes(code) &&
-      createText(i18n.t('engine.device'), { variant: 'caption', color: 'primary' }),
-    isSelected && createIcon('checkmark', { size: 20, color: 'primary' }),
-  ]);
+    paddingVertical: SPACING.sm,
+  });
+  return views.length > 0 ? [label, ...views] : [];
 }
 
-function listSections({ i18n, pair, side, hasAuto, suggestedCodes = [], recentCodes, readyCodes }) {
-  const { t } = i18n;
-  const options = listLanguageOptions(t, i18n.language);
-  const findOptions = (codes) =>
-    [...new Set(codes)].flatMap((code) => options.filter((option) => option.code === code));
-  const autoOption = {
-    code: AUTO_LANGUAGE,
-    name: t('language.auto'),
-    nativeName: t('language.autoDescription'),
-  };
-  const likelyCodes = [...recentCodes, pair[side], ...readyCodes];
+function listInitialRows(groups, { builder, side }) {
+  const createCell = (group) =>
+    group
+      ? builder.createButton({
+          label: group.initial,
+          variant: 'text',
+          textVariant: 'subtitle',
+          paddingHorizontal: 0,
+          weight: 1,
+          action: { type: 'openPicker', side, initial: group.initial },
+        })
+      : builder.createRow({ weight: 1 }, []);
+  return Array.from({ length: Math.ceil(groups.length / INITIALS_PER_ROW) }, (_row, rowIndex) =>
+    builder.createRow(
+      {},
+      Array.from({ length: INITIALS_PER_ROW }, (_cell, columnIndex) =>
+        createCell(groups[rowIndex * INITIALS_PER_ROW + columnIndex]),
+      ),
+    ),
+  );
+}
+
+function listOverviewViews(options, groups, picker) {
+  const { builder, pair, side, hasAuto, suggestedCodes = [], recentCodes, readyCodes } = picker;
+  const { t } = picker.i18n;
+  const allOptions = [createAutoOption(t), ...options];
+  const listRows = (codes) =>
+    [...new Set(codes)]
+      .flatMap((code) => allOptions.filter((option) => option.code === code))
+      .map((option) => createLanguageRowView(option, picker));
+  const autoCodes = hasAuto && side === 'sourceLang' ? [AUTO_LANGUAGE] : [];
+  const likelyCodes = [...autoCodes, pair[side], ...recentCodes, ...readyCodes].filter(
+    (code) => !suggestedCodes.includes(code),
+  );
   return [
-    { title: t('language.bestGuesses'), options: findOptions(suggestedCodes) },
-    {
-      title: t(side === 'sourceLang' ? 'language.source' : 'language.target'),
-      options: [
-        ...(hasAuto && side === 'sourceLang' ? [autoOption] : []),
-        ...findOptions(likelyCodes.filter((code) => !suggestedCodes.includes(code))),
-      ],
-    },
-    { title: t('language.all'), options },
-  ].filter((section) => section.options.length > 0);
+    ...createSection(builder, t('language.bestGuesses'), listRows(suggestedCodes)),
+    ...createSection(builder, t(SIDE_TITLE_KEYS[side]), listRows(likelyCodes)),
+    ...createSection(builder, t('language.all'), listInitialRows(groups, picker)),
+  ];
+}
+
+function listGroupViews(group, picker) {
+  const { builder, i18n, side } = picker;
+  const backButton = builder.createButton({
+    icon: 'arrow-back',
+    label: i18n.t('language.all'),
+    variant: 'text',
+    paddingHorizontal: SPACING.sm,
+    isCentered: false,
+    action: { type: 'openPicker', side },
+  });
+  return [backButton, ...group.options.map((option) => createLanguageRowView(option, picker))];
 }
 
 /**
- * Returns the view tree that edits `side` (sourceLang or targetLang) of `pair`. Suggested, recent
- * and installed languages come first. Its actions are openPicker `{ side }`, selectLanguage
- * `{ side, languageCode }`, swapLanguages and closePicker.
+ * Returns the view tree that edits `side` (sourceLang or targetLang) of `pair`. Its window takes no
+ * typed input, so suggested, recent and installed languages are followed by a grid of initials.
+ * With `initial` it lists that group instead. Its actions are openPicker `{ side, initial? }`,
+ * selectLanguage `{ side, languageCode }`, swapLanguages, closePicker, and downloadPack,
+ * cancelDownload and openPack `{ languageCode }`.
  *
- * @param picker `{ builder, i18n, pair, side, hasAuto, suggestedCodes?, recentCodes, readyCodes }`
+ * @param picker `{ builder, i18n, pair, side, initial?, hasAuto, suggestedCodes?, recentCodes,
+ *   readyCodes, getPack }`
  */
 export function createPairPickerView(picker) {
-  const { createColumn, createScroll, createText } = picker.builder;
-  const rows = listSections(picker).flatMap(({ title, options }) => [
-    createText(title.toUpperCase(), {
-      variant: 'sectionLabel',
-      color: 'textSecondary',
-      paddingHorizontal: SPACING.sm,
-      paddingVertical: SPACING.sm,
-    }),
-    ...options.map((option) => createLanguageRow(option, picker)),
-  ]);
-  return createColumn({ weight: 1 }, [
+  const { builder, i18n, side, initial } = picker;
+  const options = listLanguageOptions(i18n.t, i18n.language);
+  const groups = groupLanguagesByInitial(options, i18n.language);
+  const openGroup = groups.find((group) => group.initial === initial);
+  return builder.createColumn({ weight: 1 }, [
     createHeader(picker),
-    createScroll({ key: picker.side, weight: 1, paddingHorizontal: SPACING.sm }, rows),
+    builder.createScroll(
+      { key: [side, initial].join(':'), weight: 1, paddingHorizontal: SPACING.sm },
+      [
+        ...(openGroup
+          ? listGroupViews(openGroup, picker)
+          : listOverviewViews(options, groups, picker)),
+        builder.createRow({ height: SPACING.sm }, []),
+      ],
+    ),
   ]);
 }

@@ -8,6 +8,7 @@
 import { isRightToLeft } from '../../data/languages.js';
 import { COLOR_SCHEMES, MIN_TOUCH_SIZE, RADIUS, SPACING, TYPOGRAPHY } from '../../design/tokens.js';
 
+const MAX_BUTTON_FONT_SCALE = 1.3;
 const BUTTON_COLORS = {
   primary: { backgroundColor: 'primary', color: 'onPrimary' },
   secondary: { backgroundColor: 'surfaceVariant', color: 'textPrimary' },
@@ -17,8 +18,11 @@ const BUTTON_COLORS = {
   plain: { color: 'textPrimary' },
 };
 
-/** Returns node factories that resolve colour token names in the scheme `themeName`. */
-export function createViewBuilder(themeName) {
+/**
+ * Returns node factories that resolve colour token names in the scheme `themeName`. Android applies
+ * the system's `fontScale` to every text, so sizes are reduced to keep it within `maxFontScale`.
+ */
+export function createViewBuilder({ themeName, fontScale = 1, maxFontScale = Infinity }) {
   const colors = COLOR_SCHEMES[themeName];
 
   const createNode = (type, { backgroundColor, borderColor, action, ...props }) => ({
@@ -38,12 +42,15 @@ export function createViewBuilder(themeName) {
     return createNode('scroll', { ...props, children: [content] });
   }
 
-  function createText(text, { variant = 'body', color = 'textPrimary', ...props } = {}) {
+  function createText(
+    text,
+    { variant = 'body', color = 'textPrimary', maxScale = maxFontScale, ...props } = {},
+  ) {
     const { fontFamily, fontSize } = TYPOGRAPHY[variant];
     return createNode('text', {
       text,
       fontFamily,
-      fontSize,
+      fontSize: fontSize * Math.min(1, maxScale / fontScale),
       color: colors[color],
       isRightToLeft: isRightToLeft(props.languageCode),
       ...props,
@@ -72,13 +79,14 @@ export function createViewBuilder(themeName) {
     icon,
     variant = 'primary',
     textVariant = 'bodyBold',
+    maxScale = MAX_BUTTON_FONT_SCALE,
     ...props
   }) {
     const { color } = BUTTON_COLORS[variant];
     const spacing = { gap: SPACING.sm, paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs };
     return createPressable(variant, { ...spacing, label: accessibilityLabel, ...props }, [
       icon && createIcon(icon, { size: 20, color }),
-      createText(label, { variant: textVariant, color, isCentered: true }),
+      createText(label, { variant: textVariant, color, maxScale, isCentered: true }),
     ]);
   }
 

@@ -8,6 +8,8 @@ const bubbleSlice = createSlice({
     isServiceConnected: null,
     // "Allow once" given in the app. The next tap consumes it.
     hasNextScreenConsent: false,
+    // True while the Translate tab is the app's open screen and no modal covers it.
+    isSwitchVisible: false,
     // OCR tries this script first, because the next page is usually in the same language.
     lastOcrScript: undefined,
   },
@@ -32,4 +34,10 @@ export function selectBubbleStatus(state) {
   if (!state.settings.bubbleEnabled) return 'off';
   if (state.permissions.overlay !== 'granted' || !selectCanReadScreen(state)) return 'needsSetup';
   return state.bubble.isServiceConnected === false ? 'disconnected' : 'on';
+}
+
+/** Over Tapglot itself the bubble would cover controls, so there it only confirms its switch. */
+export function selectIsBubbleVisible(state) {
+  const { device, bubble } = state;
+  return selectBubbleStatus(state) === 'on' && (!device.isForeground || bubble.isSwitchVisible);
 }

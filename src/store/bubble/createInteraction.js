@@ -5,11 +5,11 @@ import { replacePairLanguage, swapPair } from '../../services/settings/languageP
 import { createDeepLink } from '../../utils/deepLinks.js';
 import { observeStore } from '../observeStore.js';
 import { selectPack, selectReadyLanguageCodes } from '../packs/selectors.js';
-import { downloadPack } from '../packs/thunks.js';
 import { selectLanguagePair, selectThemeName } from '../settings/selectors.js';
 import { setConsent } from '../settings/settingsSlice.js';
 import { chooseLanguagePair } from '../settings/thunks.js';
 import { updateBubble } from './bubbleSlice.js';
+import { createPackActions } from './createPackActions.js';
 import { createResultActions } from './createResultActions.js';
 
 const NOTICE_DURATION_MS = 3000;
@@ -17,6 +17,7 @@ const NOTICE_DURATION_MS = 3000;
 export const INITIAL_CONTROLS = {
   // The side of the pair that the open picker edits.
   pickerSide: null,
+  pickerInitial: undefined,
   isListOpen: false,
   isOriginalShown: false,
   dismissedProblemCode: null,
@@ -97,7 +98,11 @@ export function createInteraction({ services, store, onChange, onClose }) {
   }
 
   const pickerActions = {
-    openPicker: ({ side }) => updateControls({ pickerSide: side }),
+    ...createPackActions({
+      store,
+      openPacksScreen: (argument) => openScreen({ path: 'packs', argument }),
+    }),
+    openPicker: ({ side, initial }) => updateControls({ pickerSide: side, pickerInitial: initial }),
     closePicker,
     selectLanguage({ side, languageCode }) {
       choosePair(replacePairLanguage(getPair(), side, languageCode));
@@ -124,12 +129,6 @@ export function createInteraction({ services, store, onChange, onClose }) {
       hasConsent = true;
       if (isPermanent) store.dispatch(setConsent({ feature: 'bubble', isGranted: true }));
       session.translateScreen();
-    },
-    downloadPack({ languageCode }) {
-      store.dispatch(downloadPack(languageCode));
-      // The Packs screen asks about mobile data and explains a wait for the connection.
-      const { isConnected, isMetered } = store.getState().device;
-      if (!isConnected || isMetered) openScreen({ path: 'packs', argument: languageCode });
     },
     dismissMessage() {
       const { problem, translations } = summarizeSession(session.getState());

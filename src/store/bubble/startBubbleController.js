@@ -7,7 +7,7 @@ import { selectReadyLanguageCodes } from '../packs/selectors.js';
 import { refreshPermissions } from '../permissions/thunks.js';
 import { selectLanguagePair, selectServers, selectThemeName } from '../settings/selectors.js';
 import { updateSettings } from '../settings/settingsSlice.js';
-import { selectBubbleStatus, updateBubble } from './bubbleSlice.js';
+import { selectBubbleStatus, selectIsBubbleVisible, updateBubble } from './bubbleSlice.js';
 import { createInteraction, INITIAL_CONTROLS } from './createInteraction.js';
 
 const selectIsOn = (state) => selectBubbleStatus(state) === 'on';
@@ -26,14 +26,15 @@ function selectViewInput(state) {
 
 export function startBubbleController({ services, store }) {
   const { bubbleModule, i18n, translator } = services;
-  const isOn = () => selectIsOn(store.getState());
+  const isVisible = () => selectIsBubbleVisible(store.getState());
   // What a tap or a long press opened, or null while the bubble is idle.
   let interaction = null;
 
   function renderBubble() {
-    const viewModel = isOn()
+    const viewModel = isVisible()
       ? createBubbleViewModel({
           i18n,
+          fontScale: services.appearance.getFontScale(),
           ...selectViewInput(store.getState()),
           ...(interaction?.getState() ?? { session: null, controls: INITIAL_CONTROLS }),
         })
@@ -62,7 +63,7 @@ export function startBubbleController({ services, store }) {
   }
 
   function preloadModels() {
-    if (isOn()) translator.preloadModels(selectPair(store.getState()));
+    if (selectIsOn(store.getState())) translator.preloadModels(selectPair(store.getState()));
   }
 
   function resetInteraction() {
@@ -73,10 +74,10 @@ export function startBubbleController({ services, store }) {
   const listeners = {
     onTap() {
       if (interaction) closeInteraction();
-      else if (isOn()) openInteraction().translateScreen();
+      else if (isVisible()) openInteraction().translateScreen();
     },
     onLongPress() {
-      if (isOn()) openInteraction().handleAction({ type: 'openPicker', side: 'targetLang' });
+      if (isVisible()) openInteraction().handleAction({ type: 'openPicker', side: 'targetLang' });
     },
     onAction: ({ action }) => interaction?.handleAction(JSON.parse(action)),
     onScreenChange: () => interaction && closeInteraction(),
@@ -94,6 +95,7 @@ export function startBubbleController({ services, store }) {
     resetInteraction();
     preloadModels();
   });
+  observeStore(store, selectIsBubbleVisible, closeInteraction);
   observeStore(store, (state) => selectServers(state).translateUrl, resetInteraction);
   observeStore(
     store,

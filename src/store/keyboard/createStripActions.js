@@ -1,5 +1,6 @@
 import { replacePairLanguage, swapPair } from '../../services/settings/languagePairs.js';
 import { createDeepLink } from '../../utils/deepLinks.js';
+import { createPackActions } from '../bubble/createPackActions.js';
 import { downloadPack } from '../packs/thunks.js';
 import { chooseLanguagePair } from '../settings/thunks.js';
 
@@ -13,15 +14,16 @@ export function createStripActions({ controller, keyboardModule, store, getPair 
   }
 
   return {
+    ...createPackActions({ store, openPacksScreen: (code) => openApp('packs', code) }),
     insertTranslation: controller.insertTranslation,
     retryTranslation: controller.retryTranslation,
     pasteText: controller.pasteText,
     setComposing: ({ isComposing }) => controller.setComposing(isComposing),
-    openPicker: ({ side }) => controller.setPickerSide(side),
-    closePicker: () => controller.setPickerSide(null),
+    openPicker: ({ side, initial }) => controller.setPicker(side, initial),
+    closePicker: () => controller.setPicker(null),
     swapLanguages: () => choosePair(swapPair(getPair())),
     selectLanguage({ side, languageCode }) {
-      controller.setPickerSide(null);
+      controller.setPicker(null);
       choosePair(replacePairLanguage(getPair(), side, languageCode));
     },
     openScreen: ({ path, section }) => openApp(path, section),

@@ -8,7 +8,7 @@ import { getOnlineAccess } from '../../services/privacy/getOnlineAccess.js';
 import { selectIsForeground, updateDevice } from '../device/deviceSlice.js';
 import { saveTranslation } from '../history/thunks.js';
 import { observeStore } from '../observeStore.js';
-import { selectReadyLanguageCodes } from '../packs/selectors.js';
+import { selectPack, selectPacks, selectReadyLanguageCodes } from '../packs/selectors.js';
 import { selectLanguagePair, selectSettings, selectThemeName } from '../settings/selectors.js';
 import { createStripActions } from './createStripActions.js';
 
@@ -21,7 +21,7 @@ const INPUT_SELECTORS = [
 ];
 
 function startKeyboard({ services, store }) {
-  const { keyboardModule, i18n, translator, clipboard } = services;
+  const { keyboardModule, i18n, translator, clipboard, appearance } = services;
   const getPair = () => selectPair(store.getState());
   const controller = createComposeController({
     keyboardModule,
@@ -41,7 +41,9 @@ function startKeyboard({ services, store }) {
       i18n,
       pair: getPair(),
       themeName: selectThemeName(state),
+      fontScale: appearance.getFontScale(),
       readyCodes: selectReadyLanguageCodes(state),
+      getPack: (languageCode) => selectPack(state, languageCode),
       recentCodes: state.settings.recentLanguages,
       isOnlineAllowed: getOnlineAccess('keyboard', state.settings) === 'allowed',
     });
@@ -55,14 +57,16 @@ function startKeyboard({ services, store }) {
       .catch(() => controller.showNotice('saveFailed'));
   }
 
-  const sendDefinition = lruMemoize((languageCode, theme, _interfaceLanguage) =>
-    keyboardModule.setDefinition(createKeyboardDefinition({ languageCode, theme, t: i18n.t })),
+  const sendDefinition = lruMemoize((languageCode, theme, fontScale, _interfaceLanguage) =>
+    keyboardModule.setDefinition(
+      createKeyboardDefinition({ languageCode, theme, fontScale, t: i18n.t }),
+    ),
   );
 
   function refreshKeyboard() {
     const { permissions, settings } = store.getState();
     if (!controller.getState() && permissions.keyboard !== 'granted') return;
-    sendDefinition(getPair().sourceLang, settings.theme, i18n.language);
+    sendDefinition(getPair().sourceLang, settings.theme, appearance.getFontScale(), i18n.language);
     controller.refreshPreview();
   }
 
@@ -93,6 +97,7 @@ function startKeyboard({ services, store }) {
 
   for (const selectValue of INPUT_SELECTORS) observeStore(store, selectValue, refreshKeyboard);
   observeStore(store, selectPair, preloadModels);
+  observeStore(store, selectPacks, () => controller.getState()?.pickerSide && renderKeyboard());
   // The input method repeats onSessionStart if it opened before these subscriptions.
   return keyboardModule.attach();
 }

@@ -31,6 +31,7 @@ export async function chooseKeyboardLanguage(page, side, name) {
   const keyboard = getKeyboard(page);
   await keyboard.getByRole('button', { name: 'Change languages' }).click();
   await keyboard.getByRole('button', { name: `Translate ${side}:` }).click();
+  await getKeyboardButton(page, name[0]).click();
   await keyboard
     .getByRole('button', { name: new RegExp(`^${name}`) })
     .first()
