@@ -2,7 +2,7 @@ import { observeStore } from '../../src/store/observeStore.js';
 import { TAPGLOT_APP_ID } from '../simulator/createSimulator.js';
 import { createFakePermissions } from './createFakePermissions.js';
 
-function createFakeNetwork({ controls }) {
+function createFakeNetwork({ controls, showDialog }) {
   function getNetworkState() {
     const { isAirplaneMode, isMetered } = controls.getState();
     return { isConnected: !isAirplaneMode, isMetered };
@@ -15,6 +15,16 @@ function createFakeNetwork({ controls }) {
         () => JSON.stringify(getNetworkState()),
         () => listener(getNetworkState()),
       ),
+    async openSettings() {
+      const shouldConnect = await showDialog({
+        title: 'Network & internet',
+        choices: [
+          { label: 'Turn off airplane mode', value: true },
+          { label: 'Back to Tapglot', value: false },
+        ],
+      });
+      if (shouldConnect) controls.setState({ isAirplaneMode: false });
+    },
   };
 }
 

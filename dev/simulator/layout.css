@@ -103,7 +103,7 @@ body:has(#foreground-app) > div:not([id]):has([aria-modal]) {
   font-size: 20px;
 }
 
-@media (max-width: 819.98px) {
+@media (max-width: 819.98px), (max-height: 479.98px) {
   .sim-frame,
   .sim-wide-only,
   .sim-panel:not([data-view]),
@@ -113,7 +113,7 @@ body:has(#foreground-app) > div:not([id]):has([aria-modal]) {
   }
 }
 
-@media (min-width: 820px) {
+@media (min-width: 820px) and (min-height: 480px) {
   :root {
     --screen-left: max(32px, calc(50vw - 560px));
     --screen-top: calc((100dvh - var(--screen-height)) / 2);

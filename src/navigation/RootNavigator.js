@@ -1,4 +1,3 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import {
   DefaultTheme,
   NavigationContainer,
@@ -12,25 +11,11 @@ import { useReducedMotion } from '../design/useReducedMotion.js';
 import { useTheme } from '../design/useTheme.js';
 import { useSettingsSaveWarning } from '../hooks/useSettingsSaveWarning.js';
 import { OnboardingScreen } from '../screens/OnboardingScreen.js';
-import { STACK_ROUTES, TAB_ROUTES } from './routes.js';
-import { TabBar } from './TabBar.js';
+import { STACK_ROUTES } from './routes.js';
+import { TabNavigator } from './TabNavigator.js';
 import { useDeepLinks } from './useDeepLinks.js';
 
 const Stack = createNativeStackNavigator();
-const Tabs = createBottomTabNavigator();
-
-function TabNavigator() {
-  return (
-    <Tabs.Navigator
-      tabBar={(props) => <TabBar {...props} />}
-      screenOptions={{ headerShown: false }}
-    >
-      {TAB_ROUTES.map((route) => (
-        <Tabs.Screen key={route.name} {...route} />
-      ))}
-    </Tabs.Navigator>
-  );
-}
 
 export function RootNavigator() {
   const { colors, isDark } = useTheme();

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { OfflineBanner } from '../components/common/OfflineBanner.js';
 import { Icon } from '../design/Icon.js';
 import { Text } from '../design/Text.js';
 import { MAX_CONTENT_WIDTH, SPACING } from '../design/tokens.js';
@@ -8,7 +7,7 @@ import { Touchable } from '../design/Touchable.js';
 import { useTheme } from '../design/useTheme.js';
 import { TAB_ICONS } from './routes.js';
 
-export function TabBar({ state, navigation, insets }) {
+export function TabBar({ state, navigation, insets, isRail }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
 
@@ -18,56 +17,51 @@ export function TabBar({ state, navigation, insets }) {
   }
 
   return (
-    <View>
-      <OfflineBanner />
-      <View
-        style={[
-          styles.bar,
-          {
-            backgroundColor: colors.surface,
-            borderColor: colors.divider,
-            paddingBottom: insets.bottom,
-          },
-        ]}
-      >
-        <View role="tablist" style={styles.tabs}>
-          {state.routes.map((route, routeIndex) => {
-            const isSelected = routeIndex === state.index;
-            const color = isSelected ? 'primary' : 'textSecondary';
-            return (
-              <Touchable
-                key={route.key}
-                role="tab"
-                aria-selected={isSelected}
-                onPress={() => openTab(route)}
-                style={styles.tab}
+    <View
+      style={[
+        isRail
+          ? [styles.rail, { paddingTop: insets.top, paddingLeft: insets.left }]
+          : [styles.bar, { paddingBottom: insets.bottom }],
+        { backgroundColor: colors.surface, borderColor: colors.divider },
+      ]}
+    >
+      <View role="tablist" style={isRail ? styles.railTabs : styles.tabs}>
+        {state.routes.map((route, routeIndex) => {
+          const isSelected = routeIndex === state.index;
+          const color = isSelected ? 'primary' : 'textSecondary';
+          return (
+            <Touchable
+              key={route.key}
+              role="tab"
+              aria-selected={isSelected}
+              onPress={() => openTab(route)}
+              style={[styles.tab, isRail && styles.railTab]}
+            >
+              <View
+                style={[
+                  styles.indicator,
+                  { backgroundColor: isSelected ? colors.primaryContainer : colors.surface },
+                ]}
               >
-                <View
-                  style={[
-                    styles.indicator,
-                    { backgroundColor: isSelected ? colors.primaryContainer : colors.surface },
-                  ]}
-                >
-                  <Icon
-                    name={TAB_ICONS[route.name] + (isSelected ? '' : '-outline')}
-                    size={22}
-                    color={color}
-                  />
-                </View>
-                <Text
-                  variant="caption"
+                <Icon
+                  name={TAB_ICONS[route.name] + (isSelected ? '' : '-outline')}
+                  size={22}
                   color={color}
-                  numberOfLines={1}
-                  adjustsFontSizeToFit
-                  maxFontSizeMultiplier={1.1}
-                  style={styles.label}
-                >
-                  {t(`tabs.${route.name}`)}
-                </Text>
-              </Touchable>
-            );
-          })}
-        </View>
+                />
+              </View>
+              <Text
+                variant="caption"
+                color={color}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={1.1}
+                style={styles.label}
+              >
+                {t(`tabs.${route.name}`)}
+              </Text>
+            </Touchable>
+          );
+        })}
       </View>
     </View>
   );
@@ -78,6 +72,9 @@ const styles = StyleSheet.create({
   tabs: { flexDirection: 'row', width: '100%', maxWidth: MAX_CONTENT_WIDTH, paddingHorizontal: 2 },
   // Tabs start from their label's width, so a long label takes space from short ones.
   tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 2, paddingVertical: SPACING.sm },
+  rail: { borderRightWidth: 1 },
+  railTabs: { flex: 1 },
+  railTab: { justifyContent: 'center', paddingHorizontal: SPACING.sm, paddingVertical: 0 },
   indicator: {
     alignItems: 'center',
     justifyContent: 'center',

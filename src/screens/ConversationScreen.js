@@ -10,7 +10,8 @@ import { SpeakerPanel } from '../components/conversation/SpeakerPanel.js';
 import { SpeechSetupSheets } from '../components/conversation/SpeechSetupSheets.js';
 import { LanguagePicker } from '../components/language/LanguagePicker.js';
 import { ConfirmSheet } from '../design/ConfirmSheet.js';
-import { SPACING } from '../design/tokens.js';
+import { MIN_TOUCH_SIZE, SPACING } from '../design/tokens.js';
+import { useWindowLayout } from '../design/useWindowLayout.js';
 import { usePermission } from '../hooks/usePermission.js';
 import { useConversationController } from './useConversationController.js';
 
@@ -20,6 +21,7 @@ function SplitView() {
   const { t } = useTranslation();
   const controller = useConversationController();
   const { translationError, pickerProps, discardProps } = controller;
+  const { isShortLandscape } = useWindowLayout();
   const [isShort, setIsShort] = useState(false);
   const isCompact = isShort || Boolean(translationError);
 
@@ -29,17 +31,20 @@ function SplitView() {
   }
 
   return (
-    <View onLayout={handleLayout} style={styles.splitView}>
+    <View onLayout={handleLayout} style={[styles.splitView, isShortLandscape && styles.sideBySide]}>
       <SpeakerPanel {...controller.getPanelProps('B')} isCompact={isCompact} />
-      <ConversationToolbar
-        hasTurns={controller.hasTurns}
-        onStartNew={controller.startNewConversation}
-      />
-      <FailureBanner />
+      <View style={[styles.sharedControls, isShortLandscape && styles.footer]}>
+        <ConversationToolbar
+          hasTurns={controller.hasTurns}
+          onStartNew={controller.startNewConversation}
+          style={isShortLandscape && styles.fill}
+        />
+        <FailureBanner style={isShortLandscape && styles.fill} />
+      </View>
       <SpeakerPanel
         {...controller.getPanelProps('A')}
         isCompact={isCompact}
-        style={translationError && styles.expandedPanel}
+        style={translationError && !isShortLandscape && styles.expandedPanel}
       >
         {translationError && (
           <TranslationErrorCard
@@ -74,7 +79,7 @@ export function ConversationScreen() {
     </Screen>
   ) : (
     <Screen title={t('tabs.Conversation')}>
-      <PermissionCard name="microphone" style={styles.permissionCard} />
+      <PermissionCard name="microphone" />
     </Screen>
   );
 }
@@ -86,7 +91,18 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
+  // The element tree is the same in both orientations, so a rotation does not end a hold.
+  sideBySide: { flexDirection: 'row', paddingBottom: MIN_TOUCH_SIZE + 2 * SPACING.md },
+  sharedControls: { gap: SPACING.sm },
+  footer: {
+    position: 'absolute',
+    left: SPACING.lg,
+    right: SPACING.lg,
+    bottom: SPACING.md,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+  },
+  fill: { flex: 1 },
   expandedPanel: { flex: 2.4 },
   errorCard: { gap: SPACING.sm, padding: SPACING.md },
-  permissionCard: { marginVertical: 'auto' },
 });

@@ -11,6 +11,7 @@ import { Button } from '../design/Button.js';
 import { SearchField } from '../design/SearchField.js';
 import { Spinner } from '../design/Spinner.js';
 import { SPACING } from '../design/tokens.js';
+import { useWindowLayout } from '../design/useWindowLayout.js';
 import { useStarredWords } from '../hooks/dictionary/useStarredWords.js';
 import { getLanguageName } from '../i18n/languageNames.js';
 import { useDictionaryController } from './useDictionaryController.js';
@@ -19,6 +20,7 @@ export function DictionaryScreen({ route }) {
   const { t } = useTranslation();
   const controller = useDictionaryController(route.params);
   const { lang, entry, problemCode, lookUpWord } = controller;
+  const { hasLargeText } = useWindowLayout();
   const starredWords = useStarredWords();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
   const openPicker = () => setIsPickerVisible(true);
@@ -27,7 +29,7 @@ export function DictionaryScreen({ route }) {
 
   return (
     <Screen title={t('dictionary:title')} layout="fixed">
-      <View style={styles.controls}>
+      <View style={[styles.controls, hasLargeText && styles.stackedControls]}>
         <SearchField
           testID="dictionary-search"
           label={t('dictionary:search')}
@@ -35,13 +37,13 @@ export function DictionaryScreen({ route }) {
           autoFocus={controller.isIdle && !problemCode}
           onChangeText={controller.changeText}
           onSubmitEditing={() => lookUpWord()}
-          style={styles.fill}
+          style={!hasLargeText && styles.fill}
         />
         <LanguageButton
           name={languageName}
           label={t('language.buttonLabel', { side: pickerTitle, language: languageName })}
           onPress={openPicker}
-          style={styles.language}
+          style={!hasLargeText && styles.language}
         />
       </View>
       {controller.hasUnsentText && (
@@ -94,8 +96,9 @@ const styles = StyleSheet.create({
     marginHorizontal: SPACING.lg,
     marginBottom: SPACING.md,
   },
+  stackedControls: { flexDirection: 'column' },
   fill: { flex: 1 },
-  language: { maxWidth: '40%', paddingHorizontal: SPACING.md },
+  language: { maxWidth: '45%', paddingHorizontal: SPACING.md },
   submit: { marginHorizontal: SPACING.lg, marginBottom: SPACING.md },
   result: {
     flexGrow: 1,

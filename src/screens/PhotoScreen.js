@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { VIEWFINDER_COLORS } from '../components/camera/CameraButton.js';
 import { CameraNotice } from '../components/camera/CameraNotice.js';
+import { PhotoViewButtons } from '../components/camera/PhotoViewButtons.js';
 import { PhotoViewer } from '../components/camera/PhotoViewer.js';
 import { PHOTO_SHARE, TextPanel } from '../components/camera/TextPanel.js';
 import { Screen } from '../components/common/Screen.js';
@@ -22,6 +23,11 @@ export function PhotoScreen({ route }) {
   const { t } = useTranslation('camera');
   const { camera } = useServices();
   const pairControlRef = useRef(null);
+  const viewerRef = useRef(null);
+  const [zoom, setZoom] = useState(1);
+  // The image whose overlay is hidden, so that the next image starts translated.
+  const [originalImage, setOriginalImage] = useState(null);
+  const isOriginalVisible = originalImage === image;
   const [viewSize, handleLayout] = useViewSize();
   const [contentSize, handleContentLayout] = useViewSize();
   const isLandscape = contentSize?.width > contentSize?.height;
@@ -56,12 +62,21 @@ export function PhotoScreen({ route }) {
       title={t('photo')}
       layout="fixed"
       actions={
-        <IconButton
-          icon="images-outline"
-          label={t('gallery')}
-          isDisabled={isImporting}
-          onPress={openGallery}
-        />
+        <>
+          <PhotoViewButtons
+            hasTranslation={Boolean(overlay?.engine)}
+            isOriginalVisible={isOriginalVisible}
+            zoom={zoom}
+            onToggleOriginal={() => setOriginalImage(isOriginalVisible ? null : image)}
+            onStepZoom={() => viewerRef.current?.stepZoom()}
+          />
+          <IconButton
+            icon="images-outline"
+            label={t('gallery')}
+            isDisabled={isImporting}
+            onPress={openGallery}
+          />
+        </>
       }
     >
       <LanguagePairControl
@@ -78,10 +93,12 @@ export function PhotoScreen({ route }) {
           {viewSize && (
             <PhotoViewer
               key={image.uri}
+              ref={viewerRef}
               image={image}
-              overlay={overlay}
+              overlay={isOriginalVisible ? null : overlay}
               textBounds={textBounds}
               viewSize={viewSize}
+              onZoomChange={setZoom}
             />
           )}
         </View>

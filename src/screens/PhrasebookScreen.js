@@ -13,6 +13,7 @@ import { NoticeCard } from '../design/NoticeCard.js';
 import { SearchField } from '../design/SearchField.js';
 import { Text } from '../design/Text.js';
 import { SPACING } from '../design/tokens.js';
+import { useWindowLayout } from '../design/useWindowLayout.js';
 import { usePhrasebook } from '../hooks/phrasebook/usePhrasebook.js';
 import { listLanguageOptions } from '../i18n/listLanguageOptions.js';
 import { createPhraseIndex, searchPhrases } from '../services/phrasebook/searchPhrases.js';
@@ -98,18 +99,25 @@ function useBundledLanguages() {
 export function PhrasebookScreen({ navigation }) {
   const { t } = useTranslation();
   const bundledLanguages = useBundledLanguages();
+  const { isShortLandscape } = useWindowLayout();
+  const controlStyle = isShortLandscape && styles.fill;
   const phrasebook = usePhrasebook();
   const [searchText, setSearchText] = useState('');
   const query = useDeferredValue(searchText.trim());
   const Content = query ? SearchResults : Overview;
   return (
     <Screen title={t('tabs.Phrasebook')} layout="fixed">
-      <View style={styles.controls}>
-        <LanguagePairControl feature="phrasebook" featured={bundledLanguages} />
+      <View style={[styles.controls, isShortLandscape && styles.row]}>
+        <LanguagePairControl
+          feature="phrasebook"
+          featured={bundledLanguages}
+          style={controlStyle}
+        />
         <SearchField
           label={t('phrasebook:search')}
           value={searchText}
           onChangeText={setSearchText}
+          style={controlStyle}
         />
       </View>
       <Content phrasebook={phrasebook} query={query} navigation={navigation} />
@@ -119,6 +127,8 @@ export function PhrasebookScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   controls: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  row: { flexDirection: 'row' },
+  fill: { flex: 1 },
   hint: { flexDirection: 'row', justifyContent: 'center', gap: SPACING.sm, padding: SPACING.sm },
   hintText: { flexShrink: 1 },
 });

@@ -6,6 +6,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSnackbar } from '../../design/Snackbar.js';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../design/tokens.js';
+import { useWindowLayout } from '../../design/useWindowLayout.js';
 import { useLiveOverlay } from '../../hooks/camera/useLiveOverlay.js';
 import { useViewSize } from '../../hooks/camera/useViewSize.js';
 import { useServices } from '../../hooks/useServices.js';
@@ -32,6 +33,7 @@ export function LiveCamera({ actions, onRestart }) {
   const { camera, haptics } = useServices();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const { isShortLandscape } = useWindowLayout();
   const showSnackbar = useSnackbar();
   const previewRef = useRef(null);
   const pairControlRef = useRef(null);
@@ -77,38 +79,41 @@ export function LiveCamera({ actions, onRestart }) {
       <View
         style={[
           styles.controls,
+          isShortLandscape && styles.landscapeControls,
           { paddingHorizontal: Math.max(insets.left, insets.right, SPACING.lg) },
         ]}
       >
-        <LanguagePairControl
-          ref={pairControlRef}
-          feature="camera"
-          detectedLang={overlay?.sourceLang}
-        />
-        <View style={styles.statusRow}>
-          <LiveStatus overlay={overlay} hasError={Boolean(error)} />
-          <CameraButton
-            icon={isTorchOn ? 'flashlight' : 'flashlight-outline'}
-            label={t('camera:torch')}
-            role="switch"
-            aria-checked={isTorchOn}
-            isActive={isTorchOn}
-            isDisabled={status === 'failed'}
-            onPress={() => setIsTorchOn(!isTorchOn)}
-            style={styles.torch}
+        <View style={styles.mainControls}>
+          <LanguagePairControl
+            ref={pairControlRef}
+            feature="camera"
+            detectedLang={overlay?.sourceLang}
           />
-        </View>
-        <ScrollView contentContainerStyle={styles.notices}>
-          {error && (
-            <CameraNotice
-              error={error}
-              pairControlRef={pairControlRef}
-              onRetry={error.code === 'cameraFailed' ? onRestart : live.retry}
-              onConsent={() => setHasConsent(true)}
+          <View style={styles.statusRow}>
+            <LiveStatus overlay={overlay} hasError={Boolean(error)} />
+            <CameraButton
+              icon={isTorchOn ? 'flashlight' : 'flashlight-outline'}
+              label={t('camera:torch')}
+              role="switch"
+              aria-checked={isTorchOn}
+              isActive={isTorchOn}
+              isDisabled={status === 'failed'}
+              onPress={() => setIsTorchOn(!isTorchOn)}
+              style={styles.torch}
             />
-          )}
-        </ScrollView>
-        <View style={styles.actions}>
+          </View>
+          <ScrollView contentContainerStyle={styles.notices}>
+            {error && (
+              <CameraNotice
+                error={error}
+                pairControlRef={pairControlRef}
+                onRetry={error.code === 'cameraFailed' ? onRestart : live.retry}
+                onConsent={() => setHasConsent(true)}
+              />
+            )}
+          </ScrollView>
+        </View>
+        <View style={isShortLandscape ? styles.sideActions : styles.actions}>
           <CameraButton
             variant="labelled"
             icon="images-outline"
@@ -152,9 +157,12 @@ const styles = StyleSheet.create({
     maxWidth: MAX_CONTENT_WIDTH,
     paddingVertical: SPACING.lg,
   },
+  landscapeControls: { flexDirection: 'row', maxWidth: '100%' },
+  mainControls: { flex: 1, gap: SPACING.md },
   statusRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   torch: { marginLeft: 'auto' },
   notices: { flexGrow: 1, justifyContent: 'flex-end' },
   actions: { flexDirection: 'row', alignItems: 'flex-end' },
-  action: { flex: 1 },
+  sideActions: { flexDirection: 'column-reverse' },
+  action: { flex: 1, justifyContent: 'center' },
 });

@@ -6,6 +6,7 @@ import { Divider } from '../../design/Divider.js';
 import { IconButton } from '../../design/IconButton.js';
 import { SPACING } from '../../design/tokens.js';
 import { useTheme } from '../../design/useTheme.js';
+import { useWindowLayout } from '../../design/useWindowLayout.js';
 import { joinRows } from '../../services/camera/summarizeResults.js';
 import { CopyButton } from '../common/CopyButton.js';
 import { EngineBadge } from '../common/EngineBadge.js';
@@ -18,6 +19,13 @@ export const PHOTO_SHARE = { height: '60%', width: '50%' };
 export function TextPanel({ overlay, notice, isBesidePhoto, onSave }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { isNarrow } = useWindowLayout();
+  const saveProps = {
+    label: t('save'),
+    isDisabled: overlay?.isPending,
+    onPress: onSave,
+    style: styles.save,
+  };
   const [isExpanded, setIsExpanded] = useState(false);
   const hasTranslation = Boolean(overlay?.engine);
   const collapsedPosition = isBesidePhoto
@@ -40,12 +48,11 @@ export function TextPanel({ overlay, notice, isBesidePhoto, onSave }) {
             iconSize={22}
             text={joinRows(overlay.rows).translatedText}
           />
-          <Button
-            label={t('save')}
-            isDisabled={overlay.isPending}
-            onPress={onSave}
-            style={styles.save}
-          />
+          {isNarrow || isBesidePhoto ? (
+            <IconButton variant="primary" icon="bookmark-outline" {...saveProps} />
+          ) : (
+            <Button {...saveProps} />
+          )}
         </View>
       )}
       <FlatList
@@ -62,15 +69,13 @@ export function TextPanel({ overlay, notice, isBesidePhoto, onSave }) {
 const styles = StyleSheet.create({
   toolbar: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'flex-end',
     paddingVertical: SPACING.sm,
     paddingLeft: SPACING.xs,
     paddingRight: SPACING.lg,
     borderBottomWidth: 1,
   },
-  badge: { marginRight: 'auto' },
-  save: { marginLeft: SPACING.sm, paddingHorizontal: SPACING.lg },
+  badge: { flexShrink: 1, marginRight: 'auto' },
+  save: { marginLeft: SPACING.sm },
   notice: { padding: SPACING.lg },
 });

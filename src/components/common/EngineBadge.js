@@ -13,7 +13,7 @@ export function EngineBadge({ engine, style }) {
   return (
     <View style={[styles.badge, fillStyle, style]}>
       <Icon name={ENGINE_ICONS[engine]} size={14} color="primary" />
-      <Text variant="caption" color="primary">
+      <Text variant="caption" color="primary" maxFontSizeMultiplier={1.4} style={styles.label}>
         {t(`engine.${engine}`)}
       </Text>
     </View>
@@ -29,4 +29,5 @@ const styles = StyleSheet.create({
     paddingVertical: 5,
     borderRadius: RADIUS.pill,
   },
+  label: { flexShrink: 1 },
 });

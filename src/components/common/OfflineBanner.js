@@ -16,7 +16,7 @@ export function OfflineBanner() {
       {!isConnected && (
         <View style={[styles.banner, { backgroundColor: colors.surfaceVariant }]}>
           <Icon name="cloud-offline-outline" size={16} color="textSecondary" />
-          <Text variant="caption" style={styles.message}>
+          <Text variant="caption" maxFontSizeMultiplier={1.4} style={styles.message}>
             {t('offlineBanner')}
           </Text>
         </View>

@@ -8,11 +8,11 @@ import { usePermission } from '../../hooks/usePermission.js';
 import { PERMISSION_ICONS } from './permissionIcons.js';
 
 /** Explains the camera or microphone permission and requests it. `children` are further actions. */
-export function PermissionCard({ name, children, style }) {
+export function PermissionCard({ name, children }) {
   const { t } = useTranslation();
   const { status, requestAccess } = usePermission(name);
   return (
-    <Card style={[styles.card, style]}>
+    <Card style={styles.card}>
       <EmptyState
         icon={PERMISSION_ICONS[name]}
         title={t(`permissions.required.${name}`)}
@@ -29,6 +29,6 @@ export function PermissionCard({ name, children, style }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.md },
+  card: { gap: SPACING.md, marginVertical: 'auto' },
   explanation: { paddingHorizontal: 0, paddingVertical: SPACING.sm },
 });

@@ -10,12 +10,12 @@ import { useSetting } from '../../hooks/useSetting.js';
 import { formatSpeechRate } from '../../utils/formatSpeechRate.js';
 import { SettingsButton } from '../common/SettingsButton.js';
 
-export function ConversationToolbar({ hasTurns, onStartNew }) {
+export function ConversationToolbar({ hasTurns, onStartNew, style }) {
   const { t, i18n } = useTranslation();
   const speechRate = useSetting('speechRate');
   const rateText = formatSpeechRate(speechRate.value, i18n.language);
   return (
-    <View style={styles.toolbar}>
+    <View style={[styles.toolbar, style]}>
       <Icon name="speedometer-outline" />
       <Slider
         label={t('conversation:speechRate')}

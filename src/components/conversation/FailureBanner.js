@@ -14,7 +14,7 @@ import { selectTurns } from '../../store/conversation/selectors.js';
 const KEY_PREFIXES = { recognition: 'conversation:errors', speech: 'speech:problems' };
 
 /** Tells the phone's owner that recognition, playback or saving failed. */
-export function FailureBanner() {
+export function FailureBanner({ style }) {
   const { t } = useTranslation();
   const { conversation } = useServices();
   const dispatch = useDispatch();
@@ -30,7 +30,7 @@ export function FailureBanner() {
   useAnnouncement(message);
   if (!message) return null;
   return (
-    <Card variant="error" style={styles.banner}>
+    <Card variant="error" style={[styles.banner, style]}>
       <Text role="alert" variant="secondaryBold" maxFontSizeMultiplier={1.4} style={styles.message}>
         {message}
       </Text>

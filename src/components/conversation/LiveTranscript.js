@@ -54,6 +54,7 @@ export function LiveTranscript({ speaker, languageCode, children }) {
           promptKey="introduction"
           languageCode={languageCode}
           variant="input"
+          maxFontSizeMultiplier={1.2}
           color="textSecondary"
           style={styles.introduction}
         />

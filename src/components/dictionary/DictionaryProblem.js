@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../design/Button.js';
 import { EmptyState } from '../../design/EmptyState.js';
 import { MAX_WORD_LENGTH } from '../../services/dictionary/createDictionary.js';
+import { NetworkSettingsButton } from '../common/NetworkSettingsButton.js';
 
 const PRESENTATIONS = {
   noEntry: { icon: 'search-outline', actionNames: ['chooseLanguage'] },
@@ -39,6 +40,7 @@ export function DictionaryProblem({ code, onRetry, onChooseLanguage, Container =
       title={t(`dictionary:problems.${problemName}.title`)}
       message={t(`dictionary:problems.${problemName}.message`, { limit: MAX_WORD_LENGTH })}
     >
+      {problemName === 'offline' && <NetworkSettingsButton />}
       {actionNames.map((name, index) => (
         <Button
           key={name}

@@ -4,6 +4,7 @@ import { ListGroup } from '../../design/ListGroup.js';
 import { SectionLabel } from '../../design/SectionLabel.js';
 import { Text } from '../../design/Text.js';
 import { SPACING } from '../../design/tokens.js';
+import { useWindowLayout } from '../../design/useWindowLayout.js';
 import { useServices } from '../../hooks/useServices.js';
 import { LanguagePairControl } from '../language/LanguagePairControl.js';
 import { EnginePreferenceGroup } from '../settings/EnginePreferenceGroup.js';
@@ -15,10 +16,13 @@ export function OnboardingStep({ name, permissionNames }) {
   const { t } = useTranslation('onboarding');
   const { bubbleModule } = useServices();
   const textKey = name === 'languages' && !bubbleModule ? 'languagesWithoutBubble' : name;
+  const { hasLargeText, isNarrow, isShortLandscape } = useWindowLayout();
+  // The illustration would move the step's controls out of view.
+  const isCompact = isShortLandscape || (permissionNames.length > 0 ? isNarrow : hasLargeText);
   return (
     <>
-      <StepIllustration stepName={name} />
-      <Text role="heading" variant="display" maxFontSizeMultiplier={1.4} style={styles.title}>
+      {!isCompact && <StepIllustration stepName={name} />}
+      <Text role="heading" variant="display" style={styles.title}>
         {t(`${textKey}.title`)}
       </Text>
       <Text color="textSecondary">{t(`${textKey}.text`)}</Text>

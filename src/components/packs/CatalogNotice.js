@@ -11,6 +11,7 @@ import { selectIsConnected } from '../../store/device/deviceSlice.js';
 import { selectCatalogEntries } from '../../store/packs/selectors.js';
 import { refreshPackCatalog } from '../../store/packs/thunks.js';
 import { selectServers } from '../../store/settings/selectors.js';
+import { NetworkSettingsButton } from '../common/NetworkSettingsButton.js';
 import { describeFailure } from './describePack.js';
 import { ServerSettingsButton } from './ServerSettingsButton.js';
 
@@ -42,7 +43,9 @@ export function CatalogNotice({ style }) {
         title={t('packs:catalog.offline')}
         message={t(entries ? 'packs:catalog.offlineCachedHint' : 'packs:catalog.offlineHint')}
         style={style}
-      />
+      >
+        <NetworkSettingsButton variant="secondary" />
+      </NoticeCard>
     );
   }
   if (failure || entries?.length === 0) {

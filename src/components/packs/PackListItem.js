@@ -7,6 +7,7 @@ import { ProgressBar } from '../../design/ProgressBar.js';
 import { Text } from '../../design/Text.js';
 import { SPACING } from '../../design/tokens.js';
 import { useAnnouncement } from '../../design/useAnnouncement.js';
+import { useWindowLayout } from '../../design/useWindowLayout.js';
 import { getLanguageName } from '../../i18n/languageNames.js';
 import { isAddressFailure } from '../../services/packs/packFailures.js';
 import { selectIsConnected } from '../../store/device/deviceSlice.js';
@@ -31,6 +32,7 @@ function describeIdlePack(pack, { t, i18n }) {
 /** A language's pack in any state, with its actions. `packActions` comes from usePackActions. */
 export const PackListItem = memo(function PackListItem({ pack, packActions, onDelete, style }) {
   const { t, i18n } = useTranslation();
+  const { hasLargeText } = useWindowLayout();
   const isConnected = useSelector(selectIsConnected);
   const language = getLanguageName(pack.languageCode, t);
   const failureText = pack.failure && describeFailure(pack, { t, i18n, isConnected });
@@ -43,7 +45,7 @@ export const PackListItem = memo(function PackListItem({ pack, packActions, onDe
   return (
     <View role="group" aria-label={language} style={[styles.item, style]}>
       <View style={styles.summary}>
-        <View style={styles.labels}>
+        <View style={[styles.labels, hasLargeText && styles.wideLabels]}>
           <Text variant="heading">{language}</Text>
           <Text variant="secondary" color={failureText && !isWaiting ? 'error' : undefined}>
             {failureText?.title ?? describeStatus(pack, { t, i18n })}
@@ -81,6 +83,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
   },
   labels: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  wideLabels: { flexBasis: 'auto' },
   actions: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, maxWidth: '100%' },
   progress: { marginBottom: 2 },
 });

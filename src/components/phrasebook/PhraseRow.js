@@ -6,6 +6,7 @@ import { Text } from '../../design/Text.js';
 import { SPACING } from '../../design/tokens.js';
 import { Touchable } from '../../design/Touchable.js';
 import { useTheme } from '../../design/useTheme.js';
+import { useWindowLayout } from '../../design/useWindowLayout.js';
 import { useSpeech } from '../../hooks/speech/useSpeech.js';
 import { CopyButton } from '../common/CopyButton.js';
 import { FullScreenText } from '../common/FullScreenText.js';
@@ -22,7 +23,7 @@ function PhraseActions({ phrase }) {
         icon="expand-outline"
         label={t('fullScreen')}
         onPress={() => setIsFullScreen(true)}
-        style={styles.fullScreenButton}
+        style={styles.fill}
       />
       <CopyButton text={phrase.translatedText} variant="surface" />
       {isFullScreen && (
@@ -41,6 +42,7 @@ export const PhraseRow = memo(function PhraseRow({
   onSetStarred,
 }) {
   const { colors } = useTheme();
+  const { hasLargeText } = useWindowLayout();
   const speech = useSpeech({ text: phrase.translatedText, languageCode: phrase.targetLang });
   function handlePress() {
     onSelect(phrase.id);
@@ -48,8 +50,12 @@ export const PhraseRow = memo(function PhraseRow({
   }
   return (
     <View testID="phrase" style={isSelected && { backgroundColor: colors.primaryContainer }}>
-      <View style={styles.row}>
-        <Touchable aria-expanded={isSelected} onPress={handlePress} style={styles.texts}>
+      <View style={[styles.row, hasLargeText && styles.wrappedRow]}>
+        <Touchable
+          aria-expanded={isSelected}
+          onPress={handlePress}
+          style={[styles.texts, hasLargeText ? styles.fullWidth : styles.fill]}
+        >
           <Text variant="secondary" languageCode={phrase.sourceLang}>
             {phrase.sourceText}
           </Text>
@@ -91,10 +97,12 @@ export function UntranslatedPhraseRow({ phrase, isPending }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.md },
-  texts: { flex: 1, paddingLeft: SPACING.lg, paddingVertical: 14 },
+  wrappedRow: { flexWrap: 'wrap', justifyContent: 'flex-end', paddingBottom: SPACING.md },
+  fullWidth: { width: '100%' },
+  fill: { flex: 1 },
+  texts: { paddingLeft: SPACING.lg, paddingVertical: 14 },
   // Thai, Devanagari and Vietnamese stack marks above the line.
   translation: { lineHeight: 25 },
   actions: { flexDirection: 'row', gap: SPACING.sm, padding: SPACING.md, paddingTop: 0 },
-  fullScreenButton: { flex: 1 },
   untranslatedRow: { paddingHorizontal: SPACING.lg, paddingVertical: 14 },
 });

@@ -86,6 +86,7 @@ export function InputCard({ text, isPending, onChangeText, onSubmit }) {
           isLoading={isPending}
           isDisabled={isOverLimit}
           onPress={onSubmit}
+          style={styles.submit}
         />
       </View>
     </Card>
@@ -98,6 +99,7 @@ const styles = StyleSheet.create({
   input: { flex: 1, minHeight: 96, maxHeight: 220, verticalAlign: 'top' },
   tallInput: { minHeight: 154 },
   inputAction: { marginTop: -10, marginRight: -SPACING.md },
+  submit: { marginLeft: 'auto' },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',
