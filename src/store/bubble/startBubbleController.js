@@ -84,8 +84,6 @@ export function startBubbleController({ services, store }) {
     onDismiss: () => store.dispatch(updateSettings({ bubbleEnabled: false })),
     // A restarted service has no view model.
     onStatusChange: closeInteraction,
-    // In the foreground the model cache's own timer runs.
-    onIdle: () => !selectIsForeground(store.getState()) && translator.releaseModels(),
   };
   for (const [eventName, listener] of Object.entries(listeners)) {
     bubbleModule.addListener(eventName, listener);

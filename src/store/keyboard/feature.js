@@ -5,7 +5,7 @@ import { createComposeController } from '../../services/keyboard/createComposeCo
 import { createKeyboardDefinition } from '../../services/keyboard/createKeyboardDefinition.js';
 import { createKeyboardViewModel } from '../../services/keyboard/createKeyboardViewModel.js';
 import { getOnlineAccess } from '../../services/privacy/getOnlineAccess.js';
-import { selectIsForeground, updateDevice } from '../device/deviceSlice.js';
+import { updateDevice } from '../device/deviceSlice.js';
 import { saveTranslation } from '../history/thunks.js';
 import { observeStore } from '../observeStore.js';
 import { selectPack, selectPacks, selectReadyLanguageCodes } from '../packs/selectors.js';
@@ -90,9 +90,6 @@ function startKeyboard({ services, store }) {
   keyboardModule.addListener('onAction', (event) => {
     const action = JSON.parse(event.action);
     if (isCurrentSession(event)) actions[action.type](action);
-  });
-  keyboardModule.addListener('onIdle', () => {
-    if (!selectIsForeground(store.getState())) translator.releaseModels();
   });
 
   for (const selectValue of INPUT_SELECTORS) observeStore(store, selectValue, refreshKeyboard);

@@ -2,8 +2,8 @@ import { createTranslator } from '../../services/translation/createTranslator.js
 import { createLanguageDetector } from '../../services/translation/detection/createLanguageDetector.js';
 import { createDeviceEngine } from '../../services/translation/device/createDeviceEngine.js';
 import { createOnlineEngine } from '../../services/translation/online/createOnlineEngine.js';
-import { observeStore } from '../observeStore.js';
 import { selectServers } from '../settings/selectors.js';
+import { startModelRelease } from './startModelRelease.js';
 
 function selectEnvironment(state) {
   const { settings, device } = state;
@@ -33,13 +33,5 @@ export const translationFeature = {
     return { translator };
   },
 
-  // The model cache's idle timer does not fire in the background. While the bubble is on, its
-  // native idle event releases the models instead.
-  start({ services, store }) {
-    observeStore(
-      store,
-      ({ device, settings }) => device.isForeground || settings.bubbleEnabled,
-      (isInUse) => isInUse || services.translator.releaseModels(),
-    );
-  },
+  start: startModelRelease,
 };
