@@ -5,6 +5,7 @@ import { useDispatch } from 'react-redux';
 import { MAX_INPUT_LENGTH } from '../data/limits.js';
 import { useSnackbar } from '../design/Snackbar.js';
 import { useStoredTranslation } from '../hooks/history/useStoredTranslation.js';
+import { normalizeText } from '../services/translation/text/normalizeText.js';
 import { saveTranslation, setTranslationStarred } from '../store/history/thunks.js';
 import { chooseLanguagePair } from '../store/settings/thunks.js';
 import { translateTypedText } from '../store/translate/thunks.js';
@@ -47,7 +48,7 @@ export function useTranslateController({ initialRequest, onLowConfidence }) {
   async function submitText(rawText) {
     changeText(rawText);
     const text = rawText.trim();
-    if (text === '' || countCharacters(rawText) > MAX_INPUT_LENGTH) return;
+    if (normalizeText(text).trim() === '' || countCharacters(rawText) > MAX_INPUT_LENGTH) return;
     abortControllerRef.current = new AbortController();
     const { signal } = abortControllerRef.current;
     Keyboard.dismiss();

@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures.js';
+import { listHistory } from './support/history.js';
 
 const getInput = (page) => page.getByRole('textbox', { name: 'Text to translate' });
 const getResult = (page) => page.getByTestId('translation-result');
@@ -106,4 +107,11 @@ test('opens the picker with the best guesses when detection confidence is low', 
   await picker.getByRole('textbox').press('Enter');
   await expect(phone.getButton('Translate from: French')).toBeVisible();
   await expect(getResult(page)).toContainText('Online');
+});
+
+test('input of only spaces and invisible characters does nothing', async ({ page, phone }) => {
+  await phone.launch({ settings: { sourceLang: 'en', targetLang: 'fr' } });
+  await phone.translateText(' \u200b\u200e\n');
+  await phone.translateText('Hello');
+  await expect.poll(() => listHistory(page)).toMatchObject([{ sourceText: 'Hello' }]);
 });

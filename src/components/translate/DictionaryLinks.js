@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { AUTO_LANGUAGE } from '../../data/languages.js';
 import { Button } from '../../design/Button.js';
 import { SPACING } from '../../design/tokens.js';
 import { extractSingleWord } from '../../utils/extractSingleWord.js';
@@ -12,7 +13,7 @@ export function DictionaryLinks({ translation }) {
   const lookups = [
     { word: extractSingleWord(translation.translatedText), lang: translation.targetLang },
     { word: extractSingleWord(translation.sourceText), lang: translation.sourceLang },
-  ].filter(({ word }) => word);
+  ].filter(({ word, lang }) => word && lang !== AUTO_LANGUAGE);
   if (lookups.length === 0) return null;
   return (
     <View style={styles.links}>
