@@ -13,6 +13,7 @@ import { Spinner } from '../design/Spinner.js';
 import { Text } from '../design/Text.js';
 import { SPACING } from '../design/tokens.js';
 import { useCameraActions } from '../hooks/camera/useCameraActions.js';
+import { useOneTimeConsent } from '../hooks/camera/useOneTimeConsent.js';
 import { usePhotoOverlay } from '../hooks/camera/usePhotoOverlay.js';
 import { useViewSize } from '../hooks/camera/useViewSize.js';
 import { useServices } from '../hooks/useServices.js';
@@ -31,7 +32,7 @@ export function PhotoScreen({ route }) {
   const [viewSize, handleLayout] = useViewSize();
   const [contentSize, handleContentLayout] = useViewSize();
   const isLandscape = contentSize?.width > contentSize?.height;
-  const [hasConsent, setHasConsent] = useState(route.params.hasConsent);
+  const [hasConsent, grantConsent] = useOneTimeConsent(route.params.hasConsent);
   const { openGallery, isImporting, saveText } = useCameraActions();
   const { overlay, textBounds, error, retry } = usePhotoOverlay({ image, origin, hasConsent });
   useEffect(() => () => void camera.deleteImage(image), [camera, image]);
@@ -43,7 +44,7 @@ export function PhotoScreen({ route }) {
           error={error}
           pairControlRef={pairControlRef}
           onRetry={retry}
-          onConsent={() => setHasConsent(true)}
+          onConsent={grantConsent}
           onOpenGallery={openGallery}
         />
       );
