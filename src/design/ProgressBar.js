@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit/math';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS } from './tokens.js';
 import { useTheme } from './useTheme.js';
@@ -5,7 +6,7 @@ import { useTheme } from './useTheme.js';
 /** @param progress A fraction from 0 to 1. */
 export function ProgressBar({ label, progress, style }) {
   const { colors, fillBorder } = useTheme();
-  const percentage = Math.min(1, Math.max(0, progress)) * 100;
+  const percentage = clamp(progress, 0, 1) * 100;
   return (
     <View
       accessible

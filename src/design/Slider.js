@@ -1,4 +1,5 @@
 import NativeSlider from '@react-native-community/slider';
+import { clamp } from 'es-toolkit/math';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE } from './tokens.js';
 import { useTheme } from './useTheme.js';
@@ -15,7 +16,7 @@ const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 export function Slider({ label, range, value, valueText, onValueChange, style }) {
   const { colors } = useTheme();
   const changeValue = (nextValue) =>
-    onValueChange(Number(Math.min(range.maximum, Math.max(range.minimum, nextValue)).toFixed(2)));
+    onValueChange(Number(clamp(nextValue, range.minimum, range.maximum).toFixed(2)));
   const stepValue = (actionName) => {
     if (actionName in STEP_DIRECTIONS)
       changeValue(value + STEP_DIRECTIONS[actionName] * range.step);

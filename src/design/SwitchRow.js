@@ -8,7 +8,7 @@ const THUMB_TRAVEL = 20;
 const TRANSITION_MS = 120;
 
 function SwitchIndicator({ isOn }) {
-  const { colors } = useTheme();
+  const { colors, fillBorder } = useTheme();
   const duration = useReducedMotion() ? 0 : TRANSITION_MS;
   const toValue = isOn ? THUMB_TRAVEL : 0;
   const [translateX] = useState(() => new Animated.Value(toValue));
@@ -17,13 +17,19 @@ function SwitchIndicator({ isOn }) {
     animation.start();
     return () => animation.stop();
   }, [duration, toValue, translateX]);
+  // In high contrast a filled track would look switched on.
+  const offColors = fillBorder
+    ? [colors.surface, colors.outline]
+    : [colors.outline, colors.surface];
+  const [trackColor, thumbColor] = isOn ? [colors.primary, colors.onPrimary] : offColors;
+  const borderColor = isOn ? colors.primary : colors.outline;
   return (
-    <View style={[styles.track, { backgroundColor: isOn ? colors.primary : colors.outline }]}>
+    <View style={[styles.track, { backgroundColor: trackColor, borderColor }]}>
       <Animated.View
         style={[
           styles.thumb,
           {
-            backgroundColor: isOn ? colors.onPrimary : colors.surface,
+            backgroundColor: thumbColor,
             transform: [{ translateX }],
           },
         ]}
@@ -46,6 +52,6 @@ export function SwitchRow({ value, onValueChange, ...props }) {
 }
 
 const styles = StyleSheet.create({
-  track: { width: 50, height: 30, padding: 3, borderRadius: 15 },
+  track: { width: 50, height: 30, padding: 1, borderWidth: 2, borderRadius: 15 },
   thumb: { width: 24, height: 24, borderRadius: 12 },
 });

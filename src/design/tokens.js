@@ -61,6 +61,17 @@ export const COLOR_SCHEMES = {
   },
 };
 
+/** Colour token names by control variant. */
+export const BUTTON_COLORS = {
+  primary: { fillColor: 'primary', contentColor: 'onPrimary' },
+  secondary: { fillColor: 'surfaceVariant', contentColor: 'textPrimary' },
+  accent: { fillColor: 'primaryContainer', contentColor: 'primary' },
+  surface: { fillColor: 'surface', contentColor: 'textPrimary' },
+  danger: { fillColor: 'error', contentColor: 'onError' },
+  text: { contentColor: 'primary' },
+  plain: { contentColor: 'textPrimary' },
+};
+
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const RADIUS = { control: 14, card: 18, sheet: 24, pill: 999 };
 export const MIN_TOUCH_SIZE = 48;

@@ -2,7 +2,8 @@ import { createContext, useContext, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 const MIN_REGULAR_HEIGHT = 480;
-// Widths are in sp, so a larger system font narrows the window.
+const MIN_LANDSCAPE_WIDTH = 560;
+// These widths are in sp, so a larger system font narrows the window.
 const MIN_REGULAR_WIDTH = 360;
 const MIN_NARROW_WIDTH = 270;
 
@@ -12,7 +13,7 @@ const WindowLayoutContext = createContext({});
 export function WindowLayoutProvider({ children }) {
   const { fontScale, ...windowSize } = useWindowDimensions();
   const [{ width, height }, setSize] = useState(windowSize);
-  const isShortLandscape = height < MIN_REGULAR_HEIGHT && width > height;
+  const isShortLandscape = height < MIN_REGULAR_HEIGHT && width >= MIN_LANDSCAPE_WIDTH;
   const isNarrow = width / fontScale < MIN_REGULAR_WIDTH;
   const hasLargeText = width / fontScale < MIN_NARROW_WIDTH;
   const layout = useMemo(

@@ -16,7 +16,6 @@ export function createUniversalAdapters() {
     keyValueStorage: AsyncStorage,
     appearance: {
       getColorScheme,
-      getFontScale: () => PixelRatio.getFontScale(),
       subscribe(listener) {
         Appearance.addChangeListener(() => listener(getColorScheme()));
       },
@@ -28,6 +27,7 @@ export function createUniversalAdapters() {
     device: {
       appVersion: appConfig.expo.version,
       createId: randomUUID,
+      getFontScale: () => PixelRatio.getFontScale(),
       getLocaleTags: () =>
         getLocales().map((locale) => locale.languageTag.replace(LOCALE_EXTENSIONS, '')),
     },

@@ -12,6 +12,7 @@ import { IconButton } from '../design/IconButton.js';
 import { Spinner } from '../design/Spinner.js';
 import { Text } from '../design/Text.js';
 import { SPACING } from '../design/tokens.js';
+import { useAnnouncement } from '../design/useAnnouncement.js';
 import { useCameraActions } from '../hooks/camera/useCameraActions.js';
 import { useOneTimeConsent } from '../hooks/camera/useOneTimeConsent.js';
 import { usePhotoOverlay } from '../hooks/camera/usePhotoOverlay.js';
@@ -36,6 +37,7 @@ export function PhotoScreen({ route }) {
   const { openGallery, isImporting, saveText } = useCameraActions();
   const { overlay, textBounds, error, retry } = usePhotoOverlay({ image, origin, hasConsent });
   useEffect(() => () => void camera.deleteImage(image), [camera, image]);
+  useAnnouncement(overlay?.engine && !overlay.isPending && t('translated'));
 
   function renderNotice() {
     if (error) {

@@ -147,6 +147,15 @@ test('drags, snaps, opens the picker, reconnects and closes without reading the 
   phone,
 }) => {
   await launchWithBubble(phone);
+  for (const [openLabel, closeLabel] of [
+    ['Translate to: English', 'Close'],
+    ['Settings', 'Back'],
+  ]) {
+    await expect(getBubble(page)).toBeVisible();
+    await phone.tap(openLabel);
+    await expect(getBubble(page)).toBeHidden();
+    await phone.tap(closeLabel);
+  }
   await dragBubble(page, { x: 120, y: 700 });
   await page.mouse.up();
   expect(await getCaptureCount(page)).toBe(0);
@@ -157,6 +166,9 @@ test('drags, snaps, opens the picker, reconnects and closes without reading the 
   await page.mouse.down();
   await expect(getPanelButton(page, 'Translate to: English')).toBeVisible();
   await page.mouse.up();
+  await getPanelButton(page, 'G').click();
+  await getPanelButton(page, 'Download German').click();
+  await expect(getBubblePanel(page).getByLabel('German works offline')).toBeVisible();
   await getPanelButton(page, /^German/).click();
   await expect(getBubblePanel(page)).toBeHidden();
   await getBubble(page).click({ button: 'right' });

@@ -82,7 +82,8 @@ test('explains a missing entry, a server failure and being offline, and recovers
   await expect(getHeadword(page, 'train')).toBeVisible();
   await lookUpWord(page, 'moon');
   await expect(page.getByText('Dictionary needs internet')).toBeVisible();
-  await phone.setAirplaneMode(false);
+  await phone.tap('Network settings');
+  await phone.tap('Turn off airplane mode');
   await expect(getHeadword(page, 'moon')).toBeVisible();
 });
 

@@ -1,5 +1,6 @@
 import { createI18n, RESOURCES } from '../../src/i18n/createI18n.js';
 import { describeTranslationError } from '../../src/i18n/describeTranslationError.js';
+import { groupLanguagesByInitial } from '../../src/i18n/groupLanguagesByInitial.js';
 import { listLanguageOptions, searchLanguageOptions } from '../../src/i18n/listLanguageOptions.js';
 import { startTestApplication } from '../support/startTestApplication.js';
 
@@ -71,3 +72,29 @@ test.each([
 ])('the language search %j lists %s first', (query, expectedCode) => {
   expect(searchLanguageOptions(listLanguageOptions(t, 'en'), query)[0].code).toBe(expectedCode);
 });
+
+test('the language search lists prefixes of the localized name before those of other names', () => {
+  const options = listLanguageOptions(createI18n().getFixedT('de'), 'de');
+  const names = searchLanguageOptions(options, 'g').map(({ name }) => name);
+  expect(names.slice(3, 6)).toEqual(['Griechisch', 'Gujarati', 'Deutsch']);
+});
+
+test.each([
+  ['en', { de: 'G', zu: 'Z' }],
+  ['es', { ar: 'A', en: 'I' }],
+  ['ja', { de: 'タ', pt: 'ハ', en: '他' }],
+  ['zh-Hans', { de: 'D', fr: 'F', en: 'Y' }],
+])(
+  'the %s picker groups languages under the initials %j',
+  (interfaceLanguage, expectedInitials) => {
+    const options = listLanguageOptions(
+      createI18n().getFixedT(interfaceLanguage),
+      interfaceLanguage,
+    );
+    const entries = groupLanguagesByInitial(options, interfaceLanguage).flatMap((group) =>
+      group.options.map(({ code }) => [code, group.initial]),
+    );
+    expect(entries).toHaveLength(options.length);
+    expect(Object.fromEntries(entries)).toMatchObject(expectedInitials);
+  },
+);

@@ -12,6 +12,10 @@ import { expect, test } from './fixtures.js';
 test('camera', async ({ page, phone, captureScreen }) => {
   test.slow();
   const waitForText = (text) => expect(page.getByText(text)).toBeVisible(OCR_TIMEOUT);
+  const { width, height } = page.viewportSize();
+  // A landscape preview shows only the middle of each scene.
+  const waitForLiveBox = (lastText, middleText) =>
+    expectCameraBox(page, width > height ? middleText : lastText);
   await phone.launch();
   await phone.openTab('Camera');
   await captureScreen('camera-permission');
@@ -22,15 +26,15 @@ test('camera', async ({ page, phone, captureScreen }) => {
   await phone.tap('Translate online');
   await captureScreen('camera-consent');
   await installPack(page, 'fr');
-  await expectCameraBox(page, 'All our produce');
+  await waitForLiveBox('All our produce', 'Grilled pork');
   await captureScreen('camera-live');
 
   await selectCameraScene(phone, 'Handwritten note (French)');
-  await expectCameraBox(page, 'Please close');
+  await waitForLiveBox('Please close', 'Your keys');
   await captureScreen('camera-note');
   await installPack(page, 'es');
   await selectCameraScene(phone, 'Street sign (Spanish)');
-  await expectCameraBox(page, 'Except Sundays');
+  await waitForLiveBox('Except Sundays', 'Train station');
   await captureScreen('camera-sign');
   await selectCameraScene(phone, 'In use by another app');
   await captureScreen('camera-unavailable');

@@ -48,9 +48,14 @@ export function createTestAdapters({ simulator, serverUrl, localeTags = ['en-US'
     ...systemAdapters,
     fetch: jest.fn(systemAdapters.fetch),
     keyValueStorage: createMemoryStorage(),
-    appearance: { getColorScheme: () => 'light', getFontScale: () => 1, subscribe: jest.fn() },
+    appearance: { getColorScheme: () => 'light', subscribe: jest.fn() },
     clipboard: createFakeClipboard(),
-    device: { appVersion: '1.0.0', createId: randomUUID, getLocaleTags: () => localeTags },
+    device: {
+      appVersion: '1.0.0',
+      createId: randomUUID,
+      getFontScale: () => 1,
+      getLocaleTags: () => localeTags,
+    },
     uncaughtErrors: { subscribe: jest.fn() },
     ...overrides,
   };

@@ -1,6 +1,7 @@
 import { setImmediate as flushTasks } from 'node:timers/promises';
 import { startTestApplication } from './startTestApplication.js';
 import { findViewAction, listViewTexts } from './viewTree.js';
+import { waitUntil } from './waitUntil.js';
 
 export const FRENCH_TEXTS = [
   "Oui, je viens d'arriver à l'hôtel",
@@ -12,16 +13,6 @@ export const ENGLISH_TEXTS = [
 ];
 export const SPANISH_TEXT = 'Mañana empieza mi nuevo trabajo y estoy un poco nervioso.';
 export const BUBBLE_PERMISSIONS = { overlay: 'granted', screenReading: 'granted' };
-
-const WAIT_TIMEOUT_MS = 20_000;
-
-export async function waitUntil(predicate) {
-  const deadline = Date.now() + WAIT_TIMEOUT_MS;
-  while (!predicate()) {
-    if (Date.now() > deadline) throw new Error(`Timed out waiting until ${predicate}`);
-    await flushTasks();
-  }
-}
 
 /** Makes the next call of `target[methodName]` do its work, but settle only after `resume()`. */
 export function deferNextCall(target, methodName) {

@@ -184,3 +184,12 @@
   font: inherit;
   font-weight: 600;
 }
+
+/* In landscape the keyboard leaves room only for the message field. */
+@media (max-height: 479.98px) {
+  body:has(.keyboard) .messenger > :not(.messenger-composer) {
+    height: 0;
+    padding-block: 0;
+    overflow: hidden;
+  }
+}

@@ -39,3 +39,9 @@
   font-size: 22px;
   cursor: pointer;
 }
+
+@media (max-height: 699.98px) {
+  .sample-miss {
+    bottom: 8px;
+  }
+}

@@ -6,6 +6,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSnackbar } from '../../design/Snackbar.js';
 import { MAX_CONTENT_WIDTH, SPACING } from '../../design/tokens.js';
+import { useTheme } from '../../design/useTheme.js';
 import { useWindowLayout } from '../../design/useWindowLayout.js';
 import { useLiveOverlay } from '../../hooks/camera/useLiveOverlay.js';
 import { useViewSize } from '../../hooks/camera/useViewSize.js';
@@ -34,6 +35,7 @@ export function LiveCamera({ actions, onRestart }) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { isShortLandscape } = useWindowLayout();
+  const { colors } = useTheme();
   const showSnackbar = useSnackbar();
   const previewRef = useRef(null);
   const pairControlRef = useRef(null);
@@ -61,7 +63,8 @@ export function LiveCamera({ actions, onRestart }) {
 
   return (
     <View style={styles.viewfinder} onLayout={handleLayout}>
-      <StatusBar style="light" />
+      {/* In landscape the status bar also spans the navigation rail, so it follows the theme. */}
+      {!isShortLandscape && <StatusBar style="light" />}
       <camera.Preview
         ref={previewRef}
         isTorchOn={isTorchOn}
@@ -75,7 +78,13 @@ export function LiveCamera({ actions, onRestart }) {
           scale={getPreviewScale(overlay.imageSize, viewSize)}
         />
       )}
-      <View style={[styles.statusBarScrim, { height: insets.top }]} />
+      <View
+        style={[
+          styles.statusBarScrim,
+          { height: insets.top },
+          isShortLandscape && { backgroundColor: colors.surface },
+        ]}
+      />
       <View
         style={[
           styles.controls,

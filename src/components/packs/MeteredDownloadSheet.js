@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
@@ -30,7 +31,7 @@ export function MeteredDownloadSheet({ languageCodes, onClose }) {
   if (packs.length === 0) return null;
 
   const waitingCodes = packs.map((pack) => pack.languageCode);
-  const remainingBytes = packs.reduce((sum, pack) => sum + pack.sizeBytes - pack.receivedBytes, 0);
+  const remainingBytes = sumBy(packs, (pack) => pack.sizeBytes - pack.receivedBytes);
 
   function allowDownloads() {
     for (const code of waitingCodes) dispatch(downloadPack(code, { isMeteredAllowed: true }));

@@ -30,7 +30,7 @@ const PRESENTATIONS = {
  */
 export function PackActionButton({ languageCode, onNavigate }) {
   const { t, i18n } = useTranslation();
-  const { colors } = useTheme();
+  const { colors, fillBorder } = useTheme();
   const navigation = useNavigation();
   const store = useStore();
   const showSnackbar = useSnackbar();
@@ -77,7 +77,7 @@ export function PackActionButton({ languageCode, onNavigate }) {
         <ProgressBar
           label={t('packs:actions.progress', { language })}
           progress={pack.progress}
-          style={[styles.progress, { backgroundColor: colors.divider }]}
+          style={[styles.progress, !fillBorder && { backgroundColor: colors.divider }]}
         />
       )}
       <MeteredDownloadSheet {...meteredSheetProps} />

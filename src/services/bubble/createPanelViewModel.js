@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit/math';
 import { RADIUS, SPACING } from '../../design/tokens.js';
 import { createPairPickerView } from '../nativeViews/createPairPickerView.js';
 import { getCoveredShare } from '../overlay/geometry.js';
@@ -14,9 +15,10 @@ function selectEdge({ blocks, results, viewport, screen }) {
   if (isKeyboardOpen) return 'top';
   const height = TOOLBAR_HEIGHT_SP * screen.fontScale;
   const countCoveredCharacters = (rect) =>
-    blocks
-      .filter((_, blockIndex) => results[blockIndex]?.status !== 'skipped')
-      .reduce((sum, { text, bounds }) => sum + text.length * getCoveredShare(bounds, rect), 0);
+    sumBy(
+      blocks.filter((_, blockIndex) => results[blockIndex]?.status !== 'skipped'),
+      ({ text, bounds }) => text.length * getCoveredShare(bounds, rect),
+    );
   const bottomCount = countCoveredCharacters({ ...viewport, top: viewport.bottom - height });
   const topCount = countCoveredCharacters({ ...viewport, bottom: viewport.top + height });
   return bottomCount > topCount ? 'top' : 'bottom';

@@ -1,4 +1,5 @@
 // Expands the layout JSON into positioned keys. `left` and `width` are fractions of the row.
+import { sum } from 'es-toolkit/math';
 import layoutData from '../../data/keyboardLayouts.json' with { type: 'json' };
 import { convertToUppercase } from '../translation/text/letterCase.js';
 
@@ -70,7 +71,7 @@ export function createKeyPages({ layoutId, languageCode, spaceLabel, t }) {
     const tokenRows = rowTexts.map((rowText) => rowText.split(' '));
     return tokenRows.map((tokens) => {
       const widths = computeKeyWidths(tokens, tokenRows[0].length);
-      let right = (1 - widths.reduce((sum, width) => sum + width)) / 2;
+      let right = (1 - sum(widths)) / 2;
       return tokens.map((token, index) => {
         const bounds = { left: roundFraction(right), width: roundFraction(widths[index]) };
         right += widths[index];

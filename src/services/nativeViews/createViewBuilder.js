@@ -6,17 +6,16 @@
 // borderColor, label, isSelected, isDisabled, isLive, key and action. A press returns the node's
 // action as a JSON string. A text node draws its character at accentIndex in accentColor.
 import { isRightToLeft } from '../../data/languages.js';
-import { COLOR_SCHEMES, MIN_TOUCH_SIZE, RADIUS, SPACING, TYPOGRAPHY } from '../../design/tokens.js';
+import {
+  BUTTON_COLORS,
+  COLOR_SCHEMES,
+  MIN_TOUCH_SIZE,
+  RADIUS,
+  SPACING,
+  TYPOGRAPHY,
+} from '../../design/tokens.js';
 
 const MAX_BUTTON_FONT_SCALE = 1.3;
-const BUTTON_COLORS = {
-  primary: { backgroundColor: 'primary', color: 'onPrimary' },
-  secondary: { backgroundColor: 'surfaceVariant', color: 'textPrimary' },
-  accent: { backgroundColor: 'primaryContainer', color: 'primary' },
-  surface: { backgroundColor: 'surface', color: 'textPrimary' },
-  text: { color: 'primary' },
-  plain: { color: 'textPrimary' },
-};
 
 /**
  * Returns node factories that resolve colour token names in the scheme `themeName`. Android applies
@@ -61,7 +60,7 @@ export function createViewBuilder({ themeName, fontScale = 1, maxFontScale = Inf
     createNode('icon', { icon, size, color: colors[color], ...props });
 
   function createPressable(variant, props, children) {
-    const { backgroundColor } = BUTTON_COLORS[variant];
+    const backgroundColor = BUTTON_COLORS[variant].fillColor;
     const defaults = {
       minWidth: MIN_TOUCH_SIZE,
       minHeight: MIN_TOUCH_SIZE,
@@ -82,7 +81,7 @@ export function createViewBuilder({ themeName, fontScale = 1, maxFontScale = Inf
     maxScale = MAX_BUTTON_FONT_SCALE,
     ...props
   }) {
-    const { color } = BUTTON_COLORS[variant];
+    const color = BUTTON_COLORS[variant].contentColor;
     const spacing = { gap: SPACING.sm, paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs };
     return createPressable(variant, { ...spacing, label: accessibilityLabel, ...props }, [
       icon && createIcon(icon, { size: 20, color }),
@@ -92,7 +91,7 @@ export function createViewBuilder({ themeName, fontScale = 1, maxFontScale = Inf
 
   const createIconButton = ({ icon, variant = 'plain', color, ...props }) =>
     createPressable(variant, props, [
-      createIcon(icon, { color: color ?? BUTTON_COLORS[variant].color }),
+      createIcon(icon, { color: color ?? BUTTON_COLORS[variant].contentColor }),
     ]);
 
   return {

@@ -21,7 +21,7 @@ const INPUT_SELECTORS = [
 ];
 
 function startKeyboard({ services, store }) {
-  const { keyboardModule, i18n, translator, clipboard, appearance } = services;
+  const { keyboardModule, i18n, translator, clipboard, device } = services;
   const getPair = () => selectPair(store.getState());
   const controller = createComposeController({
     keyboardModule,
@@ -41,7 +41,7 @@ function startKeyboard({ services, store }) {
       i18n,
       pair: getPair(),
       themeName: selectThemeName(state),
-      fontScale: appearance.getFontScale(),
+      fontScale: device.getFontScale(),
       readyCodes: selectReadyLanguageCodes(state),
       getPack: (languageCode) => selectPack(state, languageCode),
       recentCodes: state.settings.recentLanguages,
@@ -66,7 +66,7 @@ function startKeyboard({ services, store }) {
   function refreshKeyboard() {
     const { permissions, settings } = store.getState();
     if (!controller.getState() && permissions.keyboard !== 'granted') return;
-    sendDefinition(getPair().sourceLang, settings.theme, appearance.getFontScale(), i18n.language);
+    sendDefinition(getPair().sourceLang, settings.theme, device.getFontScale(), i18n.language);
     controller.refreshPreview();
   }
 

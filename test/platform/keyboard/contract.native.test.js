@@ -33,7 +33,7 @@ async function recordSession() {
   const keyboard = await startKeyboard({ overrides: { keyboardModule } });
   keyboard.typeText('thank you. '.repeat(12));
   await jest.advanceTimersByTimeAsync(1000);
-  ['EN → IT', 'German', 'Plain typing', 'Translate'].forEach(keyboard.tapButton);
+  ['EN → IT', 'G', 'German', 'Plain typing', 'Translate'].forEach(keyboard.tapButton);
   keyboard.system.reportIdle();
   const { definition } = keyboard.system.getState();
   const viewModels = keyboardModule.render.mock.calls.map(([, viewModel]) => viewModel);

@@ -1,5 +1,5 @@
 import { COLOR_SCHEMES } from '../../../src/design/tokens.js';
-import { selectBubbleStatus } from '../../../src/store/bubble/bubbleSlice.js';
+import { selectBubbleStatus, updateBubble } from '../../../src/store/bubble/bubbleSlice.js';
 import { updateSettings } from '../../../src/store/settings/settingsSlice.js';
 import {
   BUBBLE_PERMISSIONS,
@@ -8,9 +8,9 @@ import {
   FRENCH_TEXTS,
   SPANISH_TEXT,
   startBubble,
-  waitUntil,
 } from '../../support/startBubble.js';
 import { startTestApplication } from '../../support/startTestApplication.js';
+import { waitUntil } from '../../support/waitUntil.js';
 
 describe('visibility', () => {
   test.each([
@@ -43,10 +43,24 @@ describe('visibility', () => {
       controls: { permissions: BUBBLE_PERMISSIONS },
       overrides: { keyValueStorage: services.keyValueStorage },
     });
+    simulator.openApp('messenger');
     expect(simulator.session.getState().bubbleViewModel).toMatchObject({
       isIdle: true,
       bubble: { state: 'idle', opacity: 0.5 },
     });
+  });
+
+  test('shows over Tapglot only while its switch is visible', async () => {
+    const { simulator, store, getViewModel, tapBubble, getSimulatorState } = await startBubble();
+    await tapBubble();
+    simulator.openApp('tapglot');
+    expect(getSimulatorState()).toMatchObject({ bubbleViewModel: null, hasBubbleCapture: false });
+    store.dispatch(updateBubble({ isSwitchVisible: true }));
+    expect(getViewModel().isIdle).toBe(true);
+    store.dispatch(updateBubble({ isSwitchVisible: false }));
+    expect(getViewModel()).toBeNull();
+    simulator.openApp('messenger');
+    expect(getViewModel().isIdle).toBe(true);
   });
 
   test('returns idle after the service reconnects', async () => {

@@ -103,12 +103,20 @@ describe('missing pack', () => {
     expect(bubble.getSimulatorState().bubbleCaptureCount).toBe(1);
   });
 
+  test('opens the Packs screen from the picker on a metered connection', async () => {
+    const bubble = await startBubble({ controls: { isMetered: true } });
+    bubble.emitEvent('onLongPress');
+    await bubble.pressButton('G');
+    await bubble.pressButton('Download German');
+    expect(bubble.getSimulatorState().deepLink).toEqual({ url: 'tapglot://packs/de' });
+  });
+
   test('opens the Packs screen for a download that cannot start now', async () => {
     const bubble = await startBubble({ screen: MIXED_SCREEN, controls: { isAirplaneMode: true } });
     await bubble.tapBubble();
     await bubble.pressButton('Download Spanish');
     expect(bubble.getSimulatorState().deepLink).toEqual({ url: 'tapglot://packs/es' });
-    expect(bubble.getViewModel().isIdle).toBe(true);
+    expect(bubble.getViewModel()).toBeNull();
   });
 });
 

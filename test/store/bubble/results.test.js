@@ -1,6 +1,7 @@
 import { COLOR_SCHEMES } from '../../../src/design/tokens.js';
-import { ENGLISH_TEXTS, FRENCH_TEXTS, startBubble, waitUntil } from '../../support/startBubble.js';
+import { ENGLISH_TEXTS, FRENCH_TEXTS, startBubble } from '../../support/startBubble.js';
 import { findViewAction } from '../../support/viewTree.js';
+import { waitUntil } from '../../support/waitUntil.js';
 
 async function openList(options) {
   const bubble = await startBubble(options);

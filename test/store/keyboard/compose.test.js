@@ -6,6 +6,7 @@ import { AppError } from '../../../src/utils/AppError.js';
 import { installSamplePack } from '../../support/adapters/packs.js';
 import { createTestAdapters } from '../../support/createTestAdapters.js';
 import { createHostField, startKeyboard } from '../../support/startKeyboard.js';
+import { listViewNodes } from '../../support/viewTree.js';
 
 const ENGINE_DELAY_MS = 100;
 
@@ -245,4 +246,12 @@ describe('strip', () => {
     system.reportIdle();
     expect(releaseModels).toHaveBeenCalledTimes(1);
   });
+});
+
+test('the strip grows by at most 30% under a doubled system font', async () => {
+  const { services, system, typeText } = await startKeyboard();
+  jest.spyOn(services.device, 'getFontScale').mockReturnValue(2);
+  typeText('a');
+  const draft = listViewNodes(system.getState().viewModel.strip).find(({ text }) => text === 'a|');
+  expect(draft.fontSize * 2).toBeCloseTo(16 * 1.3);
 });
