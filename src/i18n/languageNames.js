@@ -11,7 +11,8 @@ export function getLanguageName(languageCode, t) {
     : t(`languages:${languageCode}`);
 }
 
-export function abbreviateLanguage(languageCode) {
+export function abbreviateLanguage(languageCode, t) {
+  if (languageCode === AUTO_LANGUAGE) return getLanguageName(languageCode, t);
   return SHORT_NAMES[languageCode] ?? languageCode.toUpperCase();
 }
 

@@ -40,7 +40,8 @@
   cursor: pointer;
 }
 
-@media (max-height: 699.98px) {
+/* In landscape there is no tab bar to clear. */
+@media (max-height: 479.98px) {
   .sample-miss {
     bottom: 8px;
   }

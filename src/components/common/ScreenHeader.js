@@ -17,6 +17,8 @@ export function ScreenHeader({ title, actions, isTab }) {
       <Text
         role="heading"
         variant={isTab ? 'title' : 'subtitle'}
+        numberOfLines={1}
+        adjustsFontSizeToFit
         maxFontSizeMultiplier={1.4}
         style={[styles.title, isTab && styles.tabTitle]}
       >

@@ -16,16 +16,22 @@ export function LiveTranscript({ speaker, languageCode, children }) {
   });
   const scrollRef = useRef(null);
   const earlierHeightRef = useRef(0);
+  const turnsHeightRef = useRef(0);
   const latestTurn = partialText ? null : turns.at(-1);
   const earlierTurns = turns.filter((turn) => turn !== latestTurn);
 
-  // A finished turn is read from its start; partial text and actions are at the end.
+  // A finished turn and `children` are read from their start, and partial text from its end.
   function scrollToLatest() {
-    if (partialText || children) scrollRef.current?.scrollToEnd({ animated: false });
-    else scrollRef.current?.scrollTo({ y: earlierHeightRef.current, animated: false });
+    const offset = (children ? turnsHeightRef : earlierHeightRef).current;
+    if (partialText) scrollRef.current?.scrollToEnd({ animated: false });
+    else scrollRef.current?.scrollTo({ y: offset, animated: false });
   }
   function handleEarlierLayout({ nativeEvent }) {
     earlierHeightRef.current = nativeEvent.layout.height;
+    scrollToLatest();
+  }
+  function handleTurnsLayout({ nativeEvent }) {
+    turnsHeightRef.current = nativeEvent.layout.height;
     scrollToLatest();
   }
 
@@ -37,12 +43,14 @@ export function LiveTranscript({ speaker, languageCode, children }) {
       onContentSizeChange={scrollToLatest}
       contentContainerStyle={styles.content}
     >
-      <View onLayout={handleEarlierLayout}>
-        {earlierTurns.map((turn) => (
-          <TranscriptTurn key={turn.id} turn={turn} languageCode={languageCode} />
-        ))}
+      <View onLayout={handleTurnsLayout}>
+        <View onLayout={handleEarlierLayout}>
+          {earlierTurns.map((turn) => (
+            <TranscriptTurn key={turn.id} turn={turn} languageCode={languageCode} />
+          ))}
+        </View>
+        {latestTurn && <TranscriptTurn isLatest turn={latestTurn} languageCode={languageCode} />}
       </View>
-      {latestTurn && <TranscriptTurn isLatest turn={latestTurn} languageCode={languageCode} />}
       {children}
       {partialText !== '' && (
         <Text variant={selectTextVariant(partialText)} color="primary" languageCode={languageCode}>

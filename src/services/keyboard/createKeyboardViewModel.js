@@ -25,7 +25,9 @@ function createChip({ builder, themeName }, props, children) {
 function createComposeToolbar(context) {
   const { builder, pair } = context;
   const { t } = context.i18n;
-  const pairText = [pair.sourceLang, pair.targetLang].map(abbreviateLanguage).join(' → ');
+  const pairText = [pair.sourceLang, pair.targetLang]
+    .map((code) => abbreviateLanguage(code, t))
+    .join(' → ');
   const pairProps = {
     label: t('keyboard:changeLanguages', { pair: formatLanguagePair(pair, t) }),
     action: { type: 'openPicker', side: 'targetLang' },
