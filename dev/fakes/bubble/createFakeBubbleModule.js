@@ -65,7 +65,8 @@ export function createFakeBubbleModule({ simulator, screen }) {
         choices: [{ label: 'Allow restricted settings' }],
       }),
     openDeepLink: async (url) => simulator.openDeepLink(url),
-    render: async (bubbleViewModel) => session.setState({ bubbleViewModel }),
+    render: async (bubbleViewModel, isBubbleEnabled) =>
+      session.setState({ bubbleViewModel, isBubbleEnabled }),
     async captureScreen() {
       if (!isCaptureAuthorized) throw new Error('captureScreen was called without a tap');
       isCaptureAuthorized = false;

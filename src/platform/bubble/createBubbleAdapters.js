@@ -18,7 +18,8 @@ export function createBubbleAdapters() {
       openAccessibilitySettings: () => nativeModule.openAccessibilitySettings(),
       openAppInfo: () => nativeModule.openAppInfo(),
       openDeepLink: (url) => nativeModule.openDeepLink(url),
-      render: (viewModel) => nativeModule.render(viewModel && serializeViewModel(viewModel)),
+      render: (viewModel, isEnabled) =>
+        nativeModule.render(viewModel && serializeViewModel(viewModel), isEnabled),
       captureScreen: async () => JSON.parse(await nativeModule.captureScreen()),
       releaseCapture: () => nativeModule.releaseCapture(),
       recognizeLines: async (script) => JSON.parse(await nativeModule.recognizeLines(script)),

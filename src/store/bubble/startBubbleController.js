@@ -40,7 +40,9 @@ export function startBubbleController({ services, store }) {
         })
       : null;
     // Adding a window fails if the overlay permission was revoked in the meantime.
-    bubbleModule.render(viewModel).catch(() => store.dispatch(refreshPermissions()));
+    bubbleModule
+      .render(viewModel, store.getState().settings.bubbleEnabled)
+      .catch(() => store.dispatch(refreshPermissions()));
   }
 
   function closeInteraction() {

@@ -55,9 +55,12 @@ test('each Coroutine lambda has an arrow, without which its overload is ambiguou
 
 test('the adapter sends icons as glyphs and a hidden bubble as null', async () => {
   const { nativeModule, bubbleModule } = createAdapter();
-  await bubbleModule.render({ icon: 'close' });
-  await bubbleModule.render(null);
-  expect(nativeModule.render.mock.calls).toEqual([['{"icon":"\uf24a"}'], [null]]);
+  await bubbleModule.render({ icon: 'close' }, true);
+  await bubbleModule.render(null, false);
+  expect(nativeModule.render.mock.calls).toEqual([
+    ['{"icon":"\uf24a"}', true],
+    [null, false],
+  ]);
 });
 
 test('the adapter registers the headless task that Kotlin starts', () => {

@@ -54,7 +54,11 @@ describe('visibility', () => {
     const { simulator, store, getViewModel, tapBubble, getSimulatorState } = await startBubble();
     await tapBubble();
     simulator.openApp('tapglot');
-    expect(getSimulatorState()).toMatchObject({ bubbleViewModel: null, hasBubbleCapture: false });
+    expect(getSimulatorState()).toMatchObject({
+      bubbleViewModel: null,
+      hasBubbleCapture: false,
+      isBubbleEnabled: true,
+    });
     store.dispatch(updateBubble({ isSwitchVisible: true }));
     expect(getViewModel().isIdle).toBe(true);
     store.dispatch(updateBubble({ isSwitchVisible: false }));
@@ -81,6 +85,7 @@ describe('visibility', () => {
     expect(bubble.getSimulatorState()).toMatchObject({
       bubbleViewModel: null,
       hasBubbleCapture: false,
+      isBubbleEnabled: false,
     });
   });
 });
