@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Clipboard from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
-import { Appearance, PixelRatio } from 'react-native';
+import { Appearance } from 'react-native';
 import appConfig from '../../app.json' with { type: 'json' };
 
 // Android's regional preferences, as in en-GB-u-mu-celsius, would match no voice or speech model.
@@ -27,7 +27,6 @@ export function createUniversalAdapters() {
     device: {
       appVersion: appConfig.expo.version,
       createId: randomUUID,
-      getFontScale: () => PixelRatio.getFontScale(),
       getLocaleTags: () =>
         getLocales().map((locale) => locale.languageTag.replace(LOCALE_EXTENSIONS, '')),
     },

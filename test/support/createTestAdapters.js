@@ -53,7 +53,6 @@ export function createTestAdapters({ simulator, serverUrl, localeTags = ['en-US'
     device: {
       appVersion: '1.0.0',
       createId: randomUUID,
-      getFontScale: () => 1,
       getLocaleTags: () => localeTags,
     },
     uncaughtErrors: { subscribe: jest.fn() },

@@ -20,7 +20,7 @@ function findVisibleProblem(summary, { voiceConsentRequest, dismissedProblemCode
 /**
  * Returns everything that the native windows draw.
  *
- * @param input `{ i18n, themeName, fontScale, opacity, pair, recentCodes, readyCodes,
+ * @param input `{ i18n, themeName, opacity, pair, recentCodes, readyCodes,
  *   isDeviceOnly }`, the state of the open `session` (or null), and the panel's `controls`.
  */
 export function createBubbleViewModel(input) {

@@ -28,11 +28,8 @@ const KEY_VARIANTS = {
   insertOriginal: { icon: 'return-down-back' },
 };
 
-function createTheme(themeName, { characterFontSize, fontScale, t }) {
-  const { colors, createRow, createIcon, createText } = createStripBuilder({
-    themeName,
-    fontScale,
-  });
+function createTheme(themeName, { characterFontSize, t }) {
+  const { colors, createRow, createIcon, createText } = createStripBuilder({ themeName });
   const surfaces = getSurfaceTokens(themeName);
   const createStyle = (backgroundToken, textToken, fontSize, fontFamily = FONT_FAMILIES.bold) => ({
     backgroundColor: colors[backgroundToken],
@@ -63,7 +60,7 @@ function createTheme(themeName, { characterFontSize, fontScale, t }) {
 }
 
 /** @param theme The `theme` setting. The input method itself follows the system's night mode. */
-export function createKeyboardDefinition({ languageCode, theme, fontScale, t }) {
+export function createKeyboardDefinition({ languageCode, theme, t }) {
   const { layoutId, isComplete } = selectLayout(languageCode);
   const spaceLabel = isComplete ? getLanguage(languageCode).nativeName : '';
   const { script, fontSize = 22 } = layoutData.layouts[layoutId];
@@ -71,7 +68,7 @@ export function createKeyboardDefinition({ languageCode, theme, fontScale, t }) 
     name,
     { style: 'function', description: t(`keyboard:keys.${name}`), ...variant },
   ]);
-  const themeOptions = { characterFontSize: fontSize, fontScale, t };
+  const themeOptions = { characterFontSize: fontSize, t };
   return {
     pages: createKeyPages({ layoutId, languageCode, spaceLabel, t }),
     // Passwords and addresses need ASCII, including the capital I that Turkish maps differently.

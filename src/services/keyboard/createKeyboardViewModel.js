@@ -103,7 +103,7 @@ function createStrip(context) {
 /**
  * Returns what the input method draws above its keys, and whether it sends the keys to JavaScript.
  *
- * @param state The compose controller's state, and `{ i18n, themeName, fontScale, pair,
+ * @param state The compose controller's state, and `{ i18n, themeName, pair,
  *   recentCodes, readyCodes, getPack, isOnlineAllowed }`.
  */
 export function createKeyboardViewModel(state) {

@@ -5,8 +5,8 @@ export const CARD_MIN_HEIGHT = 88;
 // The strip shares the screen with the keys and the host app's field.
 const MAX_FONT_SCALE = 1.3;
 
-export function createStripBuilder({ themeName, fontScale }) {
-  return createViewBuilder({ themeName, fontScale, maxFontScale: MAX_FONT_SCALE });
+export function createStripBuilder({ themeName }) {
+  return createViewBuilder({ themeName, maxFontScale: MAX_FONT_SCALE });
 }
 
 /** Returns the colour token of each surface. Characters are the lightest one in every scheme. */

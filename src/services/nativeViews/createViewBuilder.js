@@ -18,10 +18,10 @@ import {
 const MAX_BUTTON_FONT_SCALE = 1.3;
 
 /**
- * Returns node factories that resolve colour token names in the scheme `themeName`. Android applies
- * the system's `fontScale` to every text, so sizes are reduced to keep it within `maxFontScale`.
+ * Returns node factories that resolve colour token names in the scheme `themeName`. Text follows
+ * the system font up to `maxFontScale`.
  */
-export function createViewBuilder({ themeName, fontScale = 1, maxFontScale = Infinity }) {
+export function createViewBuilder({ themeName, maxFontScale }) {
   const colors = COLOR_SCHEMES[themeName];
 
   const createNode = (type, { backgroundColor, borderColor, action, ...props }) => ({
@@ -49,7 +49,8 @@ export function createViewBuilder({ themeName, fontScale = 1, maxFontScale = Inf
     return createNode('text', {
       text,
       fontFamily,
-      fontSize: fontSize * Math.min(1, maxScale / fontScale),
+      fontSize,
+      maxFontSize: maxScale && fontSize * maxScale,
       color: colors[color],
       isRightToLeft: isRightToLeft(props.languageCode),
       ...props,

@@ -34,7 +34,6 @@ export function startBubbleController({ services, store }) {
     const viewModel = isVisible()
       ? createBubbleViewModel({
           i18n,
-          fontScale: services.device.getFontScale(),
           ...selectViewInput(store.getState()),
           ...(interaction?.getState() ?? { session: null, controls: INITIAL_CONTROLS }),
         })

@@ -41,7 +41,6 @@ function startKeyboard({ services, store }) {
       i18n,
       pair: getPair(),
       themeName: selectThemeName(state),
-      fontScale: device.getFontScale(),
       readyCodes: selectReadyLanguageCodes(state),
       getPack: (languageCode) => selectPack(state, languageCode),
       recentCodes: state.settings.recentLanguages,
@@ -57,16 +56,14 @@ function startKeyboard({ services, store }) {
       .catch(() => controller.showNotice('saveFailed'));
   }
 
-  const sendDefinition = lruMemoize((languageCode, theme, fontScale, _interfaceLanguage) =>
-    keyboardModule.setDefinition(
-      createKeyboardDefinition({ languageCode, theme, fontScale, t: i18n.t }),
-    ),
+  const sendDefinition = lruMemoize((languageCode, theme, _interfaceLanguage) =>
+    keyboardModule.setDefinition(createKeyboardDefinition({ languageCode, theme, t: i18n.t })),
   );
 
   function refreshKeyboard() {
     const { permissions, settings } = store.getState();
     if (!controller.getState() && permissions.keyboard !== 'granted') return;
-    sendDefinition(getPair().sourceLang, settings.theme, device.getFontScale(), i18n.language);
+    sendDefinition(getPair().sourceLang, settings.theme, i18n.language);
     controller.refreshPreview();
   }
 
