@@ -1,11 +1,14 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
 import { useSnackbar } from '../../design/Snackbar.js';
+import { clearHistory } from '../../store/history/thunks.js';
 import { useServices } from '../useServices.js';
 
 /** Changes to history. Each reports its outcome in a snackbar and never rejects. */
 export function useHistoryActions() {
   const { t } = useTranslation();
+  const dispatch = useDispatch();
   const { history } = useServices();
   const showSnackbar = useSnackbar();
 
@@ -43,10 +46,10 @@ export function useHistoryActions() {
       },
 
       clearHistory: () =>
-        history.clearHistory().then(
+        dispatch(clearHistory()).then(
           () => showMessage('history:clear.done'),
           () => showMessage('history:deleteFailed'),
         ),
     };
-  }, [history, showSnackbar, t]);
+  }, [dispatch, history, showSnackbar, t]);
 }

@@ -3,6 +3,7 @@ import { createDateFormatters } from '../../i18n/createDateFormatters.js';
 import { formatLanguagePair } from '../../i18n/languageNames.js';
 import { getDayKey } from '../../services/history/dayGroups.js';
 import { buildCsvExport, buildTextExport } from '../../services/history/exportHistory.js';
+import { selectHasUnsavedTurn } from '../conversation/selectors.js';
 
 /** Resolves the stored Translation, which is the existing one for a duplicate of the last item. */
 export const saveTranslation =
@@ -14,6 +15,14 @@ export const setTranslationStarred =
   ({ id, starred }) =>
   (_dispatch, _getState, { history }) =>
     history.setTranslationStarred({ id, starred });
+
+/** Also empties the conversation's transcript, unless it holds the only copy of a turn. */
+export const clearHistory =
+  () =>
+  async (_dispatch, getState, { conversation, history }) => {
+    await history.clearHistory();
+    if (!selectHasUnsavedTurn(getState())) await conversation.startNewConversation();
+  };
 
 /** Opens the share sheet with the translations that match `filter`. `format` is csv or text. */
 export const exportHistory =

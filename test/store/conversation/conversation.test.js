@@ -3,6 +3,7 @@ import { answerConsent } from '../../../src/store/conversation/conversationSlice
 import { RESUME_WINDOW_MS } from '../../../src/store/conversation/createConversationController.js';
 import { MAX_RECORDING_MS } from '../../../src/store/conversation/createRecordingController.js';
 import { selectRecognitionPlan } from '../../../src/store/conversation/selectors.js';
+import { clearHistory } from '../../../src/store/history/thunks.js';
 import { downloadPack } from '../../../src/store/packs/thunks.js';
 import { updateSettings } from '../../../src/store/settings/settingsSlice.js';
 import { chooseLanguagePair } from '../../../src/store/settings/thunks.js';
@@ -231,4 +232,12 @@ describe('network recognition', () => {
     await conversation.startNewConversation();
     expect(getProblem()).toBe('consentRequired');
   });
+});
+
+test('clearing the history empties the transcript', async () => {
+  await openConversation();
+  await speakPhrase('A');
+  expect(getState().turns).toHaveLength(1);
+  await store.dispatch(clearHistory());
+  expect(getState().turns).toEqual([]);
 });
