@@ -72,6 +72,14 @@ export function useTranslateController({ initialRequest, onLowConfidence }) {
 
   const submitRequest = useEffectEvent(({ text, sourceLang, targetLang }) => {
     dispatch(chooseLanguagePair({ feature: 'text', sourceLang, targetLang }));
+    // A translated text is in History; an untranslated draft exists nowhere else.
+    if (inputText.trim() && !request.translation) {
+      showSnackbar({
+        message: t('translate:draftReplaced'),
+        actionLabel: t('undo'),
+        onAction: () => changeText(inputText),
+      });
+    }
     submitText(text);
   });
   useEffect(() => {

@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures.js';
+import { getHistoryItems } from './support/history.js';
 import { listHistory } from './support/history.js';
 
 const getInput = (page) => page.getByRole('textbox', { name: 'Text to translate' });
@@ -48,6 +49,14 @@ test('Auto changes an equal target, and the result can be copied, starred, enlar
   await phone.tap('Swap languages');
   await expect(getInput(page)).toHaveValue('¿Dónde está la estación?');
   await expect(getResult(page)).toContainText('Where is the station?');
+
+  await getInput(page).fill('an unfinished draft');
+  await phone.openTab('History');
+  await getHistoryItems(page).first().click();
+  await phone.tap('Translate again');
+  await expect(getResult(page)).toContainText('Where is the station?');
+  await phone.tap('Undo');
+  await expect(getInput(page)).toHaveValue('an unfinished draft');
 });
 
 test('ignores blank input, and blocks input over 5,000 characters without cutting it', async ({
