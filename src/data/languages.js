@@ -1,4 +1,5 @@
 import languageRows from './languages.json' with { type: 'json' };
+import packLanguageCodes from './packLanguages.json' with { type: 'json' };
 
 /** The source-language value that requests detection. */
 export const AUTO_LANGUAGE = 'auto';
@@ -20,9 +21,11 @@ const RIGHT_TO_LEFT_SCRIPTS = ['Arab', 'Hebr'];
 // Obsolete or macrolanguage codes that Android and servers still report.
 const CODE_ALIASES = { iw: 'he', in: 'id', ji: 'yi', jw: 'jv', no: 'nb', nn: 'nb', tl: 'fil' };
 
+/** Voices differ by phone, so the speech service reports those. */
 export const LANGUAGES = languageRows.map((row) => ({
   ...row,
   ocrScript: OCR_SCRIPTS[row.script] ?? null,
+  offlineAvailable: row.code === PIVOT_LANGUAGE || packLanguageCodes.includes(row.code),
 }));
 
 const languagesByCode = new Map(LANGUAGES.map((language) => [language.code, language]));

@@ -1,15 +1,15 @@
-import packLanguageCodes from '../data/packLanguages.json' with { type: 'json' };
+import { getLanguage } from '../data/languages.js';
 import { formatLanguageList, getLanguageName } from './languageNames.js';
 
 /** Returns the packs that would resolve `error`: none if a missing language has no pack. */
 export function getDownloadableLanguageCodes(error) {
   const languageCodes = error.details?.languageCodes ?? [];
-  return languageCodes.every((code) => packLanguageCodes.includes(code)) ? languageCodes : [];
+  return languageCodes.every((code) => getLanguage(code).offlineAvailable) ? languageCodes : [];
 }
 
 function describeMissingPacks(languageCodes, t) {
   if (languageCodes.length === 0) return t('common:errors.anyPackMissing');
-  const onlineOnlyCodes = languageCodes.filter((code) => !packLanguageCodes.includes(code));
+  const onlineOnlyCodes = languageCodes.filter((code) => !getLanguage(code).offlineAvailable);
   const [key, codes] =
     onlineOnlyCodes.length > 0
       ? ['needsInternet', onlineOnlyCodes]

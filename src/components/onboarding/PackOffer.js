@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { PIVOT_LANGUAGE } from '../../data/languages.js';
-import packLanguageCodes from '../../data/packLanguages.json' with { type: 'json' };
+import { getLanguage, PIVOT_LANGUAGE } from '../../data/languages.js';
 import { Button } from '../../design/Button.js';
 import { SectionLabel } from '../../design/SectionLabel.js';
 import { useLanguagePair } from '../../hooks/useLanguagePair.js';
@@ -13,7 +12,7 @@ export function PackOffer() {
   const navigation = useNavigation();
   const [pair] = useLanguagePair('text');
   const languageCodes = Object.values(pair).filter(
-    (code) => code !== PIVOT_LANGUAGE && packLanguageCodes.includes(code),
+    (code) => code !== PIVOT_LANGUAGE && getLanguage(code)?.offlineAvailable,
   );
   return (
     <>

@@ -1,6 +1,5 @@
 import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 import { LANGUAGES, PIVOT_LANGUAGE } from '../../data/languages.js';
-import packLanguageCodes from '../../data/packLanguages.json' with { type: 'json' };
 import { NOT_DOWNLOADED_STATUS } from '../../services/packs/createPackRecords.js';
 import { selectServers } from '../settings/selectors.js';
 
@@ -35,11 +34,11 @@ export const selectPacks = createSelector(
   [selectStatuses, selectCatalogEntries],
   (statuses, entries) => {
     const packs = {};
-    for (const { code } of LANGUAGES) {
+    for (const { code, offlineAvailable } of LANGUAGES) {
       const status =
         code === PIVOT_LANGUAGE ? INCLUDED_STATUS : (statuses[code] ?? NOT_DOWNLOADED_STATUS);
       const entry = entries?.find((candidate) => candidate.languageCode === code);
-      if (entry || status.state !== 'notDownloaded' || packLanguageCodes.includes(code)) {
+      if (entry || status.state !== 'notDownloaded' || offlineAvailable) {
         packs[code] = createPack(code, status, entry);
       }
     }
