@@ -1,6 +1,5 @@
 import { expect, test } from './support/fixtures.js';
-import { getHistoryItems } from './support/history.js';
-import { listHistory } from './support/history.js';
+import { getHistoryItems, listHistory } from './support/history.js';
 
 const getInput = (page) => page.getByRole('textbox', { name: 'Text to translate' });
 const getResult = (page) => page.getByTestId('translation-result');
