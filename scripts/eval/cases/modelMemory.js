@@ -5,7 +5,8 @@ import { SCREEN_VARIANTS } from '../screen/screenVariants.js';
 
 const SCREEN_COUNT = Number(process.env.SCREEN_COUNT || 40);
 const SAMPLE_COUNT = 5;
-const PAIRS = ['fr', 'de'].map((sourceLang) => ({ sourceLang, targetLang: 'en' }));
+// Pivoting runs every screen through both resident models.
+const PIVOTED_PAIR = { sourceLang: 'fr', targetLang: 'de' };
 
 export const isJitless = false;
 
@@ -23,7 +24,7 @@ export async function runCase() {
   const translateNextScreen = (index) =>
     translateScreen(
       SCREEN_VARIANTS[index % SCREEN_VARIANTS.length].slice(0, 30 - (index % 7)),
-      PAIRS[index % 2],
+      PIVOTED_PAIR,
     );
 
   const residentMegabytes = [];
