@@ -4,9 +4,13 @@ import { findViewAction } from '../../support/viewTree.js';
 
 export const SESSION_ID = 1;
 
+function getViewModelJson(nativeModule) {
+  return nativeModule.render.mock.lastCall?.find((argument) => typeof argument === 'string');
+}
+
 /** Waits until the last view model that `nativeModule` received contains `text`. */
 export function waitForViewModel(nativeModule, text) {
-  return waitUntil(() => nativeModule.render.mock.lastCall?.at(-1)?.includes(text));
+  return waitUntil(() => getViewModelJson(nativeModule)?.includes(text));
 }
 
 /** Focuses a field in another app and types `text` on the Tapglot keyboard. */
@@ -22,7 +26,7 @@ export async function typeDraft(keyboardModule, text) {
 /** Presses the control named `name` in the bubble's panel or the keyboard's strip. */
 export async function pressNativeControl(nativeModule, name) {
   await waitForViewModel(nativeModule, name);
-  const { panel, strip } = JSON.parse(nativeModule.render.mock.lastCall.at(-1));
+  const { panel, strip } = JSON.parse(getViewModelJson(nativeModule));
   const action = findViewAction(strip ?? panel.root, name);
   nativeModule.emit('onAction', { sessionId: SESSION_ID, action });
 }
