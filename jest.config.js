@@ -31,6 +31,8 @@ function createPhoneProject(platform, testSelection) {
 
 module.exports = {
   testTimeout: 30000,
+  // The default would leave one of two cores idle.
+  maxWorkers: 2,
   projects: [
     {
       ...sharedConfig,
