@@ -21,7 +21,7 @@ const INPUT_SELECTORS = [
 ];
 
 function startKeyboard({ services, store }) {
-  const { keyboardModule, i18n, translator, clipboard, device } = services;
+  const { keyboardModule, i18n, translator, clipboard } = services;
   const getPair = () => selectPair(store.getState());
   const controller = createComposeController({
     keyboardModule,
