@@ -26,6 +26,18 @@ function readTextMetrics(node, origin) {
   };
 }
 
+/** A Range cannot measure the text of a form control, so its content box is used. */
+function getContentBounds(element, origin) {
+  const { left, top, right, bottom } = getBounds(element, origin);
+  const style = getComputedStyle(element);
+  return {
+    left: left + parseFloat(style.paddingLeft),
+    top: top + parseFloat(style.paddingTop),
+    right: right - parseFloat(style.paddingRight),
+    bottom: bottom - parseFloat(style.paddingBottom),
+  };
+}
+
 function getClassName(element, isTextView) {
   if (element.matches('[data-webview]')) return 'android.webkit.WebView';
   if (element.matches('input, textarea')) return 'android.widget.EditText';
@@ -64,6 +76,7 @@ export function readDomNodes(root, origin) {
       // Android reports the text size of native views only.
       fontSize: isTextView || isEditable ? parseFloat(style.fontSize) : undefined,
       ...(isTextView && !isEditable && readTextMetrics(element, origin)),
+      ...(element.matches('textarea') && { textBounds: getContentBounds(element, origin) }),
     });
     if (isTextView || isEditable) return;
     for (const child of children) {

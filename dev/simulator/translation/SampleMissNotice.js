@@ -42,7 +42,7 @@ function useVisibleMissText() {
 }
 
 function findVisibleTextField() {
-  const fields = getForegroundScreen().querySelectorAll('textarea, input[name="message"]');
+  const fields = getForegroundScreen().querySelectorAll('textarea');
   return [...fields].find((field) => field.checkVisibility());
 }
 
